@@ -1,0 +1,48 @@
+import { Temporal } from 'temporal-polyfill';
+
+/** A day in the region's zone, as `YYYY-MM-DD`. Such dates sort as strings. */
+export type LocalDate = string;
+
+export interface WallClock {
+  date: LocalDate;
+  /** Monday is 1. */
+  weekday: number;
+  minuteOfDay: number;
+}
+
+export function wallClockAt(instant: Date, timeZone: string): WallClock {
+  const zoned = Temporal.Instant.fromEpochMilliseconds(instant.getTime()).toZonedDateTimeISO(
+    timeZone,
+  );
+  return {
+    date: zoned.toPlainDate().toString(),
+    weekday: zoned.dayOfWeek,
+    minuteOfDay: zoned.hour * 60 + zoned.minute,
+  };
+}
+
+export function dateAt(instant: Date, timeZone: string): LocalDate {
+  return wallClockAt(instant, timeZone).date;
+}
+
+/** A time that the clocks skip moves forward; one that they repeat means its first occurrence. */
+export function instantAt(date: LocalDate, minuteOfDay: number, timeZone: string): Date {
+  const wallClock = Temporal.PlainDateTime.from(date).add({ minutes: minuteOfDay });
+  return new Date(wallClock.toZonedDateTime(timeZone).epochMilliseconds);
+}
+
+export function addDays(date: LocalDate, days: number): LocalDate {
+  return Temporal.PlainDate.from(date).add({ days }).toString();
+}
+
+export function daysBetween(from: LocalDate, to: LocalDate): number {
+  return Temporal.PlainDate.from(from).until(to).days;
+}
+
+export function weekdayOf(date: LocalDate): number {
+  return Temporal.PlainDate.from(date).dayOfWeek;
+}
+
+export function mondayOf(date: LocalDate): LocalDate {
+  return addDays(date, 1 - weekdayOf(date));
+}

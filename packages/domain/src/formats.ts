@@ -1,0 +1,42 @@
+import type { LocalDate } from './calendar';
+import type { Language } from './language';
+
+/** How one language writes the region's money and times, whatever zone the device is in. */
+export interface Formats {
+  money: (amount: number) => string;
+  /** 14:30 */
+  time: (instant: Date | string) => string;
+  /** Tue 12 Jan */
+  day: (instant: Date | string) => string;
+  /** Tue 12 Jan, 14:30 */
+  dayAndTime: (instant: Date | string) => string;
+  /** 12 Jan 2027, unless other parts are asked for */
+  date: (date: LocalDate, parts?: Intl.DateTimeFormatOptions) => string;
+}
+
+export function formatsFor(
+  language: Language,
+  { timeZone, currency, country }: { timeZone: string; currency: string; country: string },
+): Formats {
+  const locale = `${language}-${country}`;
+  const money = new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'narrowSymbol',
+  });
+  const showing = (parts: Intl.DateTimeFormatOptions): Formats['time'] => {
+    const format = new Intl.DateTimeFormat(locale, { ...parts, timeZone });
+    return (instant) => format.format(new Date(instant));
+  };
+  const time = showing({ timeStyle: 'short' });
+  const day = showing({ weekday: 'short', day: 'numeric', month: 'short' });
+
+  return {
+    money: (amount) => money.format(amount),
+    time,
+    day,
+    dayAndTime: (instant) => `${day(instant)}, ${time(instant)}`,
+    date: (date, parts = { day: 'numeric', month: 'short', year: 'numeric' }) =>
+      new Date(date).toLocaleDateString(locale, { ...parts, timeZone: 'UTC' }),
+  };
+}
