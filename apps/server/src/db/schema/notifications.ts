@@ -1,0 +1,23 @@
+import { bigint, boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { ofUser } from './accounts';
+import { instant, ownId } from './columns';
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: ownId(),
+    serial: bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity(),
+    userId: ofUser(),
+    type: text().notNull(),
+    tripId: uuid(),
+    /** The other person whom the text names or quotes, so that their deletion can find it. */
+    aboutUserId: uuid(),
+    title: text().notNull(),
+    body: text().notNull(),
+    link: text(),
+    sentAt: instant().notNull(),
+    read: boolean().notNull().default(false),
+    silent: boolean().notNull(),
+  },
+  (table) => [index().on(table.userId, table.serial), index().on(table.aboutUserId)],
+);

@@ -1,0 +1,3 @@
+import type { TripReaction } from '../trips/move';
+
+export const trackingReaction: TripReaction = async () => {};

@@ -1,0 +1,6 @@
+import { preferredLanguage, type Language } from '@dlt/domain/language';
+import type { FastifyRequest } from 'fastify';
+
+export function languageOf(request: FastifyRequest): Language {
+  return preferredLanguage(request.headers['accept-language']?.split(',') ?? []);
+}

@@ -1,0 +1,41 @@
+import type { Logger } from 'pino';
+import type { Db } from '../db/database';
+import type { Region } from '../region/region';
+import type { Clock } from './clock';
+import type { Settings } from './settings';
+import type { Topic, Wakeups } from './wakeups';
+
+/** The outside world, as a service sees it. */
+export interface Context {
+  db: Db;
+  clock: Clock;
+  region: Region;
+  settings: Settings;
+  wakeups: Wakeups;
+  log: Logger;
+}
+
+/** A context whose `db` is an open transaction. */
+export interface Tx extends Context {
+  afterCommit(effect: () => void): void;
+}
+
+/** Runs `work` atomically. Inside another transaction it is a savepoint. */
+export async function transaction<Result>(
+  ctx: Context | Tx,
+  work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
+  const effects: (() => void)[] = [];
+  const result = await ctx.db.transaction((db) =>
+    work({ ...ctx, db, afterCommit: (effect) => effects.push(effect) }),
+  );
+  for (const effect of effects) {
+    if ('afterCommit' in ctx) ctx.afterCommit(effect);
+    else effect();
+  }
+  return result;
+}
+
+export function wakeAfterCommit(tx: Tx, ...topics: Topic[]): void {
+  tx.afterCommit(() => topics.forEach((topic) => tx.wakeups.wake(topic)));
+}

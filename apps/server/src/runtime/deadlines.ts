@@ -1,0 +1,76 @@
+import { plus } from '@dlt/domain/time';
+import { eq, getTableColumns, lt, lte, sql } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { transaction, type Context, type Tx } from './context';
+
+/** A timer that is a column, so that it survives a restart and fires once across processes. */
+export interface Deadline {
+  column: PgColumn;
+  /** Fires the earliest row that is due, and says whether there was one. */
+  fireNext(ctx: Context): Promise<boolean>;
+}
+
+/**
+ * Calls `fire` with each row, locked, whose `field` has passed. The field is cleared in the same
+ * transaction, and `fire` may set it again. The column needs an index.
+ */
+export function deadline<Table extends PgTable>(
+  table: Table,
+  field: keyof Table['$inferSelect'] & string,
+  fire: (tx: Tx, row: Table['$inferSelect']) => Promise<void>,
+): Deadline {
+  const anyTable: PgTable = table;
+  const columns = getTableColumns(anyTable);
+  const column = columns[field];
+  const [keyField, key] = Object.entries(columns).find(([, { primary }]) => primary) ?? [];
+  if (!column || !keyField || !key) throw new Error('A deadline needs a one-column primary key');
+
+  return {
+    column,
+    fireNext: (ctx) =>
+      transaction(ctx, async (tx) => {
+        const [row] = await tx.db
+          .select()
+          .from(anyTable)
+          .where(lte(column, tx.clock.now()))
+          .orderBy(column)
+          .limit(1)
+          .for('no key update', { skipLocked: true });
+        if (!row) return false;
+        await tx.db
+          .update(anyTable)
+          .set({ [field]: null })
+          .where(eq(key, row[keyField]));
+        await fire(tx, row);
+        return true;
+      }),
+  };
+}
+
+export interface Pending {
+  deadline: Deadline;
+  dueAt: Date;
+}
+
+/** The deadlines that have a row waiting, earliest first, from one statement. */
+export async function pendingDeadlines({ db }: Context, deadlines: Deadline[]): Promise<Pending[]> {
+  const earliest = deadlines.map(({ column }) => sql`(select min(${column}) from ${column.table})`);
+  const { rows } = await db.execute<{ due: (string | null)[] }>(
+    sql`select json_build_array(${sql.join(earliest, sql`, `)}) as due`,
+  );
+  return deadlines
+    .flatMap((deadline, index) => {
+      const due = rows[0]?.due[index];
+      return due ? { deadline, dueAt: new Date(due) } : [];
+    })
+    .sort((a, b) => a.dueAt.getTime() - b.dueAt.getTime());
+}
+
+/** Tidying that needs no exact moment. */
+export type Chore = (ctx: Context) => Promise<void>;
+
+export function purgeAfter(column: PgColumn, milliseconds: number): Chore {
+  return async ({ db, clock }) => {
+    await db.delete(column.table).where(lt(column, plus(clock.now(), -milliseconds)));
+  };
+}
