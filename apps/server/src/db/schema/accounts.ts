@@ -20,7 +20,7 @@ export const users = pgTable('users', {
   name: text().notNull(),
   phone: text().notNull(),
   language: text().$type<Language>().notNull(),
-  mutedTopics: text().$type<NotificationTopic>().array().notNull().default([]),
+  mutedTopics: text().array().$type<NotificationTopic[]>().notNull().default([]),
   pickupCode: boolean().notNull().default(false),
   createdAt: instant().notNull(),
 });

@@ -1,3 +1,18 @@
+import { accountEndpoints as endpoints } from '@dlt/domain/contract/accounts';
+import { languageOf } from '../../http/language';
+import { route } from '../../http/route';
 import type { Feature } from '../feature';
+import { changePreferences, preferencesOf, profileOf, saveProfile } from './profile';
 
-export const accountsFeature: Feature = { routes: [] };
+export const accountsFeature: Feature = {
+  routes: [
+    route(endpoints.getMe, ({ ctx, actor }) => profileOf(ctx, actor)),
+    route(endpoints.putMe, ({ ctx, actor, body, request }) =>
+      saveProfile(ctx, actor, body, languageOf(request)),
+    ),
+    route(endpoints.getPreferences, ({ ctx, actor }) => preferencesOf(ctx, actor)),
+    route(endpoints.changePreferences, ({ ctx, actor, body }) =>
+      changePreferences(ctx, actor, body),
+    ),
+  ],
+};
