@@ -31,6 +31,51 @@ CREATE TABLE "users" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_feeds" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"secret_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "calendar_feeds_secret_hash_unique" UNIQUE("secret_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "diary_exceptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"instructor_id" uuid NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"sequence" bigint NOT NULL,
+	"kind" text NOT NULL,
+	"title" text
+);
+--> statement-breakpoint
+CREATE TABLE "leave_reminders" (
+	"trip_id" uuid PRIMARY KEY NOT NULL,
+	"remind_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "private_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"instructor_id" uuid NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"title" text NOT NULL,
+	"place" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "slots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"instructor_id" uuid NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"booked" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "weekly_hours" (
+	"instructor_id" uuid PRIMARY KEY NOT NULL,
+	"hours" jsonb NOT NULL,
+	"roll_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "family_links" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -154,6 +199,12 @@ CREATE TABLE "trips" (
 ALTER TABLE "replays" ADD CONSTRAINT "replays_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_id_accounts_id_fk" FOREIGN KEY ("id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diary_exceptions" ADD CONSTRAINT "diary_exceptions_instructor_id_providers_user_id_fk" FOREIGN KEY ("instructor_id") REFERENCES "public"."providers"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_reminders" ADD CONSTRAINT "leave_reminders_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "private_entries" ADD CONSTRAINT "private_entries_instructor_id_providers_user_id_fk" FOREIGN KEY ("instructor_id") REFERENCES "public"."providers"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_instructor_id_providers_user_id_fk" FOREIGN KEY ("instructor_id") REFERENCES "public"."providers"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weekly_hours" ADD CONSTRAINT "weekly_hours_instructor_id_providers_user_id_fk" FOREIGN KEY ("instructor_id") REFERENCES "public"."providers"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "family_links" ADD CONSTRAINT "family_links_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "family_links" ADD CONSTRAINT "family_links_viewer_id_users_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -167,6 +218,12 @@ ALTER TABLE "trips" ADD CONSTRAINT "trips_provider_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "trips" ADD CONSTRAINT "trips_cancelled_by_users_id_fk" FOREIGN KEY ("cancelled_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "replays_created_at_index" ON "replays" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "diary_exceptions_instructor_id_ends_at_index" ON "diary_exceptions" USING btree ("instructor_id","ends_at");--> statement-breakpoint
+CREATE INDEX "leave_reminders_remind_at_index" ON "leave_reminders" USING btree ("remind_at");--> statement-breakpoint
+CREATE INDEX "private_entries_instructor_id_ends_at_starts_at_index" ON "private_entries" USING btree ("instructor_id","ends_at","starts_at");--> statement-breakpoint
+CREATE INDEX "slots_instructor_id_ends_at_starts_at_index" ON "slots" USING btree ("instructor_id","ends_at","starts_at");--> statement-breakpoint
+CREATE INDEX "open_slots" ON "slots" USING btree ("instructor_id","ends_at","starts_at") WHERE not "slots"."booked";--> statement-breakpoint
+CREATE INDEX "weekly_hours_roll_at_index" ON "weekly_hours" USING btree ("roll_at");--> statement-breakpoint
 CREATE INDEX "family_links_owner_id_index" ON "family_links" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "family_links_viewer_id_index" ON "family_links" USING btree ("viewer_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_serial_index" ON "notifications" USING btree ("user_id","serial");--> statement-breakpoint
@@ -182,3 +239,7 @@ CREATE UNIQUE INDEX "one_job_per_provider" ON "trips" USING btree ("provider_id"
 CREATE UNIQUE INDEX "one_ride_per_customer" ON "trips" USING btree ("customer_id") WHERE "trips"."kind" = 'ride' and "trips"."status" in ('searching', 'accepted', 'arriving', 'en_route', 'arrived', 'on_trip', 'in_progress');--> statement-breakpoint
 -- What Drizzle's schema cannot express.
 CREATE EXTENSION IF NOT EXISTS btree_gist;
+--> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_do_not_overlap" EXCLUDE USING gist ("instructor_id" WITH =, tstzrange("starts_at", "ends_at") WITH &&);
+--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "one_lesson_at_a_time" EXCLUDE USING gist ("customer_id" WITH =, tstzrange("starts_at", "ends_at") WITH &&) WHERE ("kind" = 'lesson' AND "status" IN ('requested', 'confirmed', 'en_route', 'arrived', 'in_progress'));

@@ -1,17 +1,54 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
-import { byId, id, instant, listOf, localDate, paging, place } from './values';
+import { problem } from './problems';
 import { lesson } from './trips';
+import {
+  byId,
+  id,
+  instant,
+  listOf,
+  localDate,
+  paging,
+  place,
+  requiredText,
+  typedText,
+} from './values';
+
+const endsTooEarly = problem({
+  en: 'The end must come after the start.',
+  es: 'El final debe ser posterior al inicio.',
+});
+const endsAfterStart = z.refine<{ start: Date; end: Date }>(({ start, end }) => start < end, {
+  path: ['end'],
+  ...endsTooEarly,
+});
 
 const span = z.object({ start: instant, end: instant });
 const slot = span.extend({ id, instructorId: id, booked: z.boolean() });
+export type Slot = z.input<typeof slot>;
 
 const timeOfDay = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
-const weeklyHours = z.object({
+export const weeklyHours = z.object({
   hours: z
-    .array(z.object({ weekday: z.int().min(1).max(7), from: timeOfDay, to: timeOfDay }))
+    .array(
+      z
+        .object({ weekday: z.int().min(1).max(7), from: timeOfDay, to: timeOfDay })
+        .refine(({ from, to }) => from < to, { path: ['to'], ...endsTooEarly }),
+    )
     .max(70),
 });
+
+const dates = z.object({ from: localDate, to: localDate });
+export const daysOffForm = dates
+  .extend({ title: typedText(80).nullish() })
+  .refine(({ from, to }) => from <= to, { path: ['to'], ...endsTooEarly });
+const daysOff = dates.extend({ id, title: z.string().nullable() });
+export type DaysOff = z.input<typeof daysOff>;
+
+export const privateEntryForm = span
+  .extend({ title: requiredText(80), place: place.nullish() })
+  .check(endsAfterStart);
+const privateEntry = span.extend({ id, title: z.string(), place: place.nullable() });
 
 /** A lesson or a private entry, with the drive that leads to it. */
 const runStop = span.extend({
@@ -23,6 +60,17 @@ const runStop = span.extend({
   leaveBy: instant.nullable(),
 });
 export type RunStop = z.input<typeof runStop>;
+
+const diaryWeek = z.object({
+  monday: localDate,
+  open: z.array(slot),
+  stops: z.array(runStop),
+  daysOff: z.array(daysOff),
+  /** Unanswered requests for any week, the most urgent first. */
+  requests: z.array(lesson),
+  hasWeeklyHours: z.boolean(),
+});
+export type DiaryWeek = z.input<typeof diaryWeek>;
 
 export const availabilityEndpoints = {
   listSlots: {
@@ -39,7 +87,7 @@ export const availabilityEndpoints = {
     access: 'instructor',
     status: 201,
     summary: 'Add open time; 409 on an overlap',
-    body: span,
+    body: span.check(endsAfterStart),
     reply: slot,
   },
   removeSlot: {
@@ -53,8 +101,8 @@ export const availabilityEndpoints = {
     method: 'DELETE',
     path: '/me/slots',
     access: 'instructor',
-    summary: 'Remove the open time in a range',
-    query: span,
+    summary: 'Remove the open time in a range; 409 if a lesson is booked in it',
+    query: span.check(endsAfterStart),
   },
   getWeeklyHours: {
     method: 'GET',
@@ -70,6 +118,62 @@ export const availabilityEndpoints = {
     summary: 'Set my weekly hours, Monday being 1',
     body: weeklyHours,
     reply: weeklyHours,
+  },
+  listDaysOff: {
+    method: 'GET',
+    path: '/me/days-off',
+    access: 'instructor',
+    summary: 'My days off and holidays that are not yet over',
+    reply: listOf(daysOff),
+  },
+  addDaysOff: {
+    method: 'POST',
+    path: '/me/days-off',
+    access: 'instructor',
+    status: 201,
+    summary: 'Close whole days, both dates included; 409 if a lesson is booked on one',
+    body: daysOffForm,
+    reply: daysOff,
+  },
+  removeDaysOff: {
+    method: 'DELETE',
+    path: '/me/days-off/:id',
+    access: 'instructor',
+    summary: 'Undo days off, which opens their hours again',
+    params: byId,
+  },
+  addPrivateEntry: {
+    method: 'POST',
+    path: '/me/private-entries',
+    access: 'instructor',
+    status: 201,
+    summary: 'Block time for something booked elsewhere',
+    body: privateEntryForm,
+    reply: privateEntry,
+  },
+  replacePrivateEntry: {
+    method: 'PUT',
+    path: '/me/private-entries/:id',
+    access: 'instructor',
+    summary: 'Change a private entry',
+    params: byId,
+    body: privateEntryForm,
+    reply: privateEntry,
+  },
+  removePrivateEntry: {
+    method: 'DELETE',
+    path: '/me/private-entries/:id',
+    access: 'instructor',
+    summary: 'Remove a private entry, which gives its time back',
+    params: byId,
+  },
+  getDiary: {
+    method: 'GET',
+    path: '/me/diary',
+    access: 'instructor',
+    summary: 'All that is in the week of a date; this week by default',
+    query: z.object({ date: localDate.optional() }),
+    reply: diaryWeek,
   },
   getRun: {
     method: 'GET',

@@ -35,4 +35,33 @@ export const lessonEndpoints = {
     body: lessonDetails.partial(),
     reply: lesson,
   },
+  getCalendarFeed: {
+    method: 'GET',
+    path: '/me/calendar-feed',
+    access: 'user',
+    summary: 'When my calendar feed was made, if I have one',
+    reply: z.object({ createdAt: instant.nullable() }),
+  },
+  // Not a POST, whose answer an Idempotency-Key would store with the secret in it.
+  renewCalendarFeed: {
+    method: 'PUT',
+    path: '/me/calendar-feed',
+    access: 'user',
+    summary: 'Make a new feed address, shown this once. Any earlier one stops working.',
+    reply: z.object({ createdAt: instant, path: z.string() }),
+  },
+  revokeCalendarFeed: {
+    method: 'DELETE',
+    path: '/me/calendar-feed',
+    access: 'user',
+    summary: 'Switch my calendar feed off',
+  },
+  readCalendarFeed: {
+    method: 'GET',
+    path: '/calendar/:secret/lessons.ics',
+    access: 'public',
+    summary: "One person's lessons as iCalendar, for whoever holds the address",
+    params: z.object({ secret: z.string().max(100) }),
+    produces: 'text/calendar; charset=utf-8',
+  },
 } as const satisfies Endpoints;

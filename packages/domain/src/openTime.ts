@@ -1,0 +1,70 @@
+import { addDays, daysBetween, instantAt, weekdayOf, type LocalDate } from './calendar';
+import { join, subtract, type Span } from './spans';
+
+export const MINUTES_PER_DAY = 24 * 60;
+
+/** Monday is 1. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+/** How far ahead weekly hours are open for booking. */
+export const WEEKS_AHEAD = 12;
+
+/** Hours on the region's clocks, such as 09:00 to 17:00. The day ends at 24:00. */
+export interface WeeklyWindow {
+  weekday: number;
+  from: string;
+  to: string;
+}
+
+/** A dated change to the weekly hours. */
+export interface Exception extends Span {
+  kind: 'added' | 'removed' | 'days_off';
+}
+
+export function minuteOf(timeOfDay: string): number {
+  return Number(timeOfDay.slice(0, 2)) * 60 + Number(timeOfDay.slice(3));
+}
+
+/** From midnight to midnight, both dates included. */
+export function wholeDays(from: LocalDate, to: LocalDate, timeZone: string): Span {
+  return {
+    start: instantAt(from, 0, timeZone).getTime(),
+    end: instantAt(to, MINUTES_PER_DAY, timeZone).getTime(),
+  };
+}
+
+export function lastWeeklyDate(today: LocalDate): LocalDate {
+  return addDays(today, WEEKS_AHEAD * 7);
+}
+
+/** The time that weekly hours cover on these dates, both included. */
+export function weeklyTime(
+  hours: readonly WeeklyWindow[],
+  from: LocalDate,
+  to: LocalDate,
+  timeZone: string,
+): Span[] {
+  const firstWeekday = weekdayOf(from);
+  const at = (day: number, time: string): number =>
+    instantAt(from, day * MINUTES_PER_DAY + minuteOf(time), timeZone).getTime();
+  const days = Array.from({ length: daysBetween(from, to) + 1 }, (_, day) =>
+    hours
+      .filter(({ weekday }) => weekday % 7 === (firstWeekday + day) % 7)
+      .map((window) => ({ start: at(day, window.from), end: at(day, window.to) })),
+  );
+  return join(days.flat());
+}
+
+/** Weekly time as changed by each exception, oldest first, less what is already taken. */
+export function openTime(
+  weekly: Span[],
+  exceptions: readonly Exception[],
+  taken: readonly Span[],
+): Span[] {
+  const offered = exceptions.reduce(
+    (time, exception) =>
+      exception.kind === 'added' ? join([...time, exception]) : subtract(time, [exception]),
+    weekly,
+  );
+  return subtract(offered, taken);
+}

@@ -1,0 +1,66 @@
+import type { ServiceArea } from './contract/providers';
+import { straightKm, type Point } from './geo';
+import { driveBetween, type Roads } from './roads';
+import type { Span } from './spans';
+import { MINUTE } from './time';
+
+/** Where something begins and ends. Both are null for one that has no place. */
+export interface Route {
+  from: Point | null;
+  to: Point | null;
+}
+
+/** A lesson or a private entry in an instructor's diary. */
+export interface Commitment extends Span, Route {}
+
+const CELLS_PER_DEGREE = 100;
+
+/** To about a kilometre, so that probing the open starts cannot find anyone's door. */
+function blurred({ lat, lon }: Point): Point {
+  const round = (degrees: number): number =>
+    Math.round(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
+  return { lat: round(lat), lon: round(lon) };
+}
+
+/** A lesson ends where it began, unless it has a drop-off. */
+export function routeOf(pickup: Point | null, dropOff?: Point | null): Route {
+  return { from: pickup, to: dropOff ?? pickup };
+}
+
+export function travelMinutes(from: Point, to: Point, roads: Roads): number {
+  return Math.ceil(driveBetween(blurred(from), blurred(to), roads).minutes);
+}
+
+export function covers(area: ServiceArea | null, point: Point): boolean {
+  return !area || straightKm(blurred(area), blurred(point)) <= area.radiusKm;
+}
+
+/** The drive that leads to a commitment. Null where either end has no known place. */
+export interface Approach {
+  travelMin: number | null;
+  leaveBy: Date | null;
+}
+
+/** A day's commitments in order, each with the drive from the last known place, at first `base`. */
+export function planRun<Stop extends Commitment>(
+  stops: readonly Stop[],
+  base: Point | null,
+  roads: Roads,
+): (Stop & Approach)[] {
+  let position = base;
+  return [...stops]
+    .sort((a, b) => a.start - b.start)
+    .map((stop) => {
+      const travelMin = position && stop.from && travelMinutes(position, stop.from, roads);
+      position = stop.to ?? position;
+      const leaveBy = travelMin === null ? null : new Date(stop.start - travelMin * MINUTE);
+      return { ...stop, travelMin, leaveBy };
+    });
+}
+
+const REMINDER_LEAD = 10 * MINUTE;
+const UNKNOWN_DRIVE_MIN = 20;
+
+export function leaveReminderTime({ start, travelMin }: Span & Approach): Date {
+  return new Date(start - (travelMin ?? UNKNOWN_DRIVE_MIN) * MINUTE - REMINDER_LEAD);
+}
