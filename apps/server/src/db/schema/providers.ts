@@ -63,3 +63,5 @@ export const vehicles = pgTable('vehicles', {
   customType: text().$type<CustomType>(),
   seats: integer().notNull(),
 });
+
+export type ProviderRow = typeof providers.$inferSelect;
