@@ -164,11 +164,34 @@ CREATE TABLE "positions" (
 	"received_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ride_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"pickup_km" double precision NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ratings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"from_id" uuid,
+	"to_id" uuid,
+	"stars" integer NOT NULL,
+	"comment" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_rating_per_trip" UNIQUE("trip_id")
+);
+--> statement-breakpoint
 CREATE TABLE "trips" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"kind" text NOT NULL,
 	"status" text NOT NULL,
 	"due_at" timestamp (3) with time zone,
+	"dispatch_at" timestamp (3) with time zone,
+	"expected_end_at" timestamp (3) with time zone,
+	"overdue_reminder_at" timestamp (3) with time zone,
 	"customer_id" uuid,
 	"provider_id" uuid,
 	"vehicle" jsonb,
@@ -185,6 +208,8 @@ CREATE TABLE "trips" (
 	"cash_due" numeric(15, 3),
 	"cash_received" numeric(15, 3),
 	"pickup_code" text,
+	"wrong_pickup_codes" integer DEFAULT 0 NOT NULL,
+	"pickup_confirmed" boolean DEFAULT false NOT NULL,
 	"customer_visible" boolean DEFAULT false NOT NULL,
 	"requested_at" timestamp (3) with time zone NOT NULL,
 	"under_way_at" timestamp (3) with time zone,
@@ -213,6 +238,11 @@ ALTER TABLE "providers" ADD CONSTRAINT "providers_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_provider_id_providers_user_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."providers"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "positions" ADD CONSTRAINT "positions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_ride_id_trips_id_fk" FOREIGN KEY ("ride_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_driver_id_providers_user_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."providers"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_cancelled_by_users_id_fk" FOREIGN KEY ("cancelled_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -232,9 +262,23 @@ CREATE INDEX "saved_pickups_user_id_index" ON "saved_pickups" USING btree ("user
 CREATE UNIQUE INDEX "one_default_pickup" ON "saved_pickups" USING btree ("user_id") WHERE "saved_pickups"."is_default";--> statement-breakpoint
 CREATE INDEX "providers_silence_check_at_index" ON "providers" USING btree ("silence_check_at");--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "offers_ride_id_index" ON "offers" USING btree ("ride_id");--> statement-breakpoint
+CREATE INDEX "offers_driver_id_index" ON "offers" USING btree ("driver_id");--> statement-breakpoint
+CREATE INDEX "offers_expires_at_index" ON "offers" USING btree ("expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_live_offer_per_ride" ON "offers" USING btree ("ride_id") WHERE "offers"."status" in ('live');--> statement-breakpoint
+CREATE UNIQUE INDEX "one_live_offer_per_driver" ON "offers" USING btree ("driver_id") WHERE "offers"."status" in ('live');--> statement-breakpoint
+CREATE INDEX "ratings_to_id_created_at_index" ON "ratings" USING btree ("to_id","created_at");--> statement-breakpoint
+CREATE INDEX "ratings_from_id_index" ON "ratings" USING btree ("from_id");--> statement-breakpoint
 CREATE INDEX "trips_customer_id_starts_at_id_index" ON "trips" USING btree ("customer_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "trips_provider_id_starts_at_id_index" ON "trips" USING btree ("provider_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "unfinished_trips_of_customer" ON "trips" USING btree ("customer_id","starts_at","id") WHERE "trips"."status" in ('requested', 'confirmed', 'searching', 'accepted', 'arriving', 'en_route', 'arrived', 'on_trip', 'in_progress');--> statement-breakpoint
+CREATE INDEX "unfinished_trips_of_provider" ON "trips" USING btree ("provider_id","starts_at","id") WHERE "trips"."status" in ('requested', 'confirmed', 'searching', 'accepted', 'arriving', 'en_route', 'arrived', 'on_trip', 'in_progress');--> statement-breakpoint
+CREATE INDEX "active_trips_of_customer" ON "trips" USING btree ("customer_id") WHERE "trips"."status" in ('searching', 'accepted', 'arriving', 'en_route', 'arrived', 'on_trip', 'in_progress');--> statement-breakpoint
 CREATE INDEX "trips_due_at_index" ON "trips" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "trips_dispatch_at_index" ON "trips" USING btree ("dispatch_at");--> statement-breakpoint
+CREATE INDEX "trips_expected_end_at_id_index" ON "trips" USING btree ("expected_end_at","id");--> statement-breakpoint
+CREATE INDEX "trips_overdue_reminder_at_index" ON "trips" USING btree ("overdue_reminder_at");--> statement-breakpoint
+CREATE INDEX "trips_cancelled_by_index" ON "trips" USING btree ("cancelled_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_job_per_provider" ON "trips" USING btree ("provider_id") WHERE "trips"."status" in ('accepted', 'arriving', 'en_route', 'arrived', 'on_trip', 'in_progress');--> statement-breakpoint
 CREATE UNIQUE INDEX "one_ride_per_customer" ON "trips" USING btree ("customer_id") WHERE "trips"."kind" = 'ride' and "trips"."status" in ('searching', 'accepted', 'arriving', 'en_route', 'arrived', 'on_trip', 'in_progress');--> statement-breakpoint
 -- What Drizzle's schema cannot express.

@@ -125,8 +125,23 @@ export type Lesson = z.input<typeof lesson>;
 export type Ride = z.input<typeof ride>;
 export type Trip = Lesson | Ride;
 export type TripKind = Trip['kind'];
+export type Side = Trip['side'];
 
-const tripUnderWay = z.object({
+/** As a reason for cancelling, it is checked against the waiting time. */
+export const NO_SHOW = 'no_show' satisfies EndCause;
+
+export const PICKUP_CODE_DIGITS = 4;
+
+const statusChange = z.object({
+  status: tripStatus,
+  reason: note.optional(),
+  fareCash: amount.optional(),
+  cashReceived: amount.optional(),
+  pickupCode: typedText(10).optional(),
+});
+export type StatusChange = z.output<typeof statusChange>;
+
+export const tripUnderWay = z.object({
   id,
   kind: z.enum(['lesson', 'ride']),
   status: tripStatus,
@@ -162,13 +177,7 @@ export const tripEndpoints = {
     access: 'user',
     summary: 'Move a trip to another status. The reason `no_show` cancels for a no-show.',
     params: byId,
-    body: z.object({
-      status: tripStatus,
-      reason: note.optional(),
-      fareCash: amount.optional(),
-      cashReceived: amount.optional(),
-      pickupCode: typedText(10).optional(),
-    }),
+    body: statusChange,
     reply: trip,
   },
   confirmPickup: {

@@ -1,10 +1,22 @@
 import type { EndCause, TripKind, TripStatus } from '@dlt/domain/contract/trips';
 import type { CarClass, CustomType, Vehicle } from '@dlt/domain/contract/vehicles';
-import { ACTIVE, UNDER_WAY } from '@dlt/domain/statuses';
+import type { OfferStatus } from '@dlt/domain/dispatch';
+import { ACTIVE, UNDER_WAY, UNFINISHED } from '@dlt/domain/statuses';
 import { sql } from 'drizzle-orm';
-import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { namingUser } from './accounts';
 import { instant, isOneOf, money, ownId, place } from './columns';
+import { ofProvider } from './providers';
 
 /** Lessons and rides share one table, so that a provider can have only one job of either kind. */
 export const trips = pgTable(
@@ -15,6 +27,11 @@ export const trips = pgTable(
     status: text().$type<TripStatus>().notNull(),
     /** When the present status runs out. Only a finished trip has none. */
     dueAt: instant(),
+    /** When a searching ride next looks for a driver. */
+    dispatchAt: instant(),
+    /** Set while the job is under way. */
+    expectedEndAt: instant(),
+    overdueReminderAt: instant(),
     customerId: namingUser(),
     providerId: namingUser(),
     /** The car as it was, which later renewals leave alone. */
@@ -39,6 +56,8 @@ export const trips = pgTable(
     cashReceived: money(),
 
     pickupCode: text(),
+    wrongPickupCodes: integer().notNull().default(0),
+    pickupConfirmed: boolean().notNull().default(false),
     customerVisible: boolean().notNull().default(false),
 
     requestedAt: instant().notNull(),
@@ -54,7 +73,19 @@ export const trips = pgTable(
   (table) => [
     index().on(table.customerId, table.startsAt, table.id),
     index().on(table.providerId, table.startsAt, table.id),
+    // These two find what is upcoming without passing over a long history.
+    index('unfinished_trips_of_customer')
+      .on(table.customerId, table.startsAt, table.id)
+      .where(isOneOf(table.status, UNFINISHED)),
+    index('unfinished_trips_of_provider')
+      .on(table.providerId, table.startsAt, table.id)
+      .where(isOneOf(table.status, UNFINISHED)),
+    index('active_trips_of_customer').on(table.customerId).where(isOneOf(table.status, ACTIVE)),
     index().on(table.dueAt),
+    index().on(table.dispatchAt),
+    index().on(table.expectedEndAt, table.id),
+    index().on(table.overdueReminderAt),
+    index().on(table.cancelledBy),
     uniqueIndex('one_job_per_provider')
       .on(table.providerId)
       .where(isOneOf(table.status, UNDER_WAY)),
@@ -65,3 +96,49 @@ export const trips = pgTable(
 );
 
 export type TripRow = typeof trips.$inferSelect;
+
+export const offers = pgTable(
+  'offers',
+  {
+    id: ownId(),
+    rideId: uuid()
+      .notNull()
+      .references(() => trips.id, { onDelete: 'cascade' }),
+    driverId: ofProvider(),
+    status: text().$type<OfferStatus>().notNull(),
+    pickupKm: doublePrecision().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.rideId),
+    index().on(table.driverId),
+    index().on(table.expiresAt),
+    uniqueIndex('one_live_offer_per_ride')
+      .on(table.rideId)
+      .where(isOneOf(table.status, ['live'])),
+    uniqueIndex('one_live_offer_per_driver')
+      .on(table.driverId)
+      .where(isOneOf(table.status, ['live'])),
+  ],
+);
+
+export type OfferRow = typeof offers.$inferSelect;
+
+export const ratings = pgTable(
+  'ratings',
+  {
+    id: ownId(),
+    tripId: uuid()
+      .notNull()
+      .unique('one_rating_per_trip')
+      .references(() => trips.id, { onDelete: 'cascade' }),
+    fromId: namingUser(),
+    toId: namingUser(),
+    stars: integer().notNull(),
+    comment: text(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.toId, table.createdAt), index().on(table.fromId)],
+);
+
+export type RatingRow = typeof ratings.$inferSelect;

@@ -1,0 +1,101 @@
+import { NO_SHOW, type Side, type StatusChange } from '@dlt/domain/contract/trips';
+import { fareRange, isFareInRange } from '@dlt/domain/fares';
+import { noShowFrom } from '@dlt/domain/jobTimes';
+import { cancelNeedsReason, everMoves, mayMove } from '@dlt/domain/lifecycle';
+import { roundMoney } from '@dlt/domain/money';
+import { ABOARD, BEFORE_PICKUP } from '@dlt/domain/statuses';
+import type { TripRow } from '../../db/schema/trips';
+import type { Actor } from '../../http/gate';
+import { found, Refusal, wrongRole } from '../../http/refusal';
+import { formatsOf } from '../../region/formats';
+import { transaction, wakeAfterCommit, type Context } from '../../runtime/context';
+import { moveTrip, type TripChange } from './moveTrip';
+import { tryPickupCode } from './pickupCode';
+import { lockTripOf, updateTrip } from './queries';
+import {
+  fareOutOfRange,
+  lessonStillAhead,
+  noShowTooEarly,
+  noShowWithoutWaiting,
+  reasonRequired,
+  wrongStatus,
+} from './refusals';
+import { sideOf, tripView, type TripView } from './view';
+
+const SEARCH_AGAIN: TripChange = {
+  status: 'searching',
+  providerId: null,
+  wrongPickupCodes: 0,
+  pickupConfirmed: false,
+};
+
+function completion({ region, clock }: Context, trip: TripRow, asked: StatusChange): TripChange {
+  const exact = (amount: number | undefined): number | null =>
+    amount === undefined ? null : roundMoney(amount, region.currency);
+  const completed = { status: 'completed', cashReceived: exact(asked.cashReceived) } as const;
+
+  if (trip.kind === 'lesson') {
+    if (!trip.startedAt && clock.now() < trip.startsAt) throw lessonStillAhead();
+    return completed;
+  }
+  const [fare, range] = [exact(asked.fareCash), fareRange(trip.quote, region.currency)];
+  if (fare === null || !isFareInRange(fare, range)) throw fareOutOfRange(range, formatsOf(region));
+  return { ...completed, cashDue: fare };
+}
+
+function cancellation(ctx: Context, trip: TripRow, side: Side, reason?: string): TripChange {
+  const now = ctx.clock.now();
+  const cancelled = { status: 'cancelled', cancelledBy: trip[`${side}Id`] } as const;
+
+  if (reason === NO_SHOW) {
+    if (side !== 'provider' || trip.status !== 'arrived' || !trip.arrivedAt)
+      throw noShowWithoutWaiting();
+    const from = noShowFrom(trip.kind, trip.startsAt, trip.arrivedAt);
+    if (now < from) throw noShowTooEarly(from, formatsOf(ctx.region));
+    return { ...cancelled, endCause: NO_SHOW };
+  }
+  if (!reason && cancelNeedsReason({ ...trip, side, start: trip.startsAt }, now))
+    throw reasonRequired();
+  if (trip.kind === 'ride' && side === 'provider' && !trip.startedAt) return SEARCH_AGAIN;
+  return { ...cancelled, cancelReason: reason || null };
+}
+
+function changeFor(ctx: Context, trip: TripRow, side: Side, asked: StatusChange): TripChange {
+  const { status, reason } = asked;
+  if (status === 'completed') return completion(ctx, trip, asked);
+  if (status === 'cancelled') return cancellation(ctx, trip, side, reason);
+  if (status === 'declined') return { status, cancelReason: reason || null };
+  return { status };
+}
+
+export async function changeStatus(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  asked: StatusChange,
+): Promise<TripView> {
+  const outcome = await transaction(ctx, async (tx) => {
+    const trip = found(await lockTripOf(tx.db, actor.id, id));
+    const side = sideOf(trip, actor);
+    const isOwnMove = everMoves(trip.kind, asked.status, side);
+    if (!isOwnMove && everMoves(trip.kind, asked.status, 'provider')) throw wrongRole();
+    if (isOwnMove && trip.status === asked.status) return trip;
+    if (!mayMove(trip, asked.status, side)) throw wrongStatus();
+
+    const refusal =
+      ABOARD.includes(asked.status) && (await tryPickupCode(tx, trip, asked.pickupCode));
+    return refusal || moveTrip(tx, trip, changeFor(tx, trip, side, asked), side);
+  });
+  if (outcome instanceof Refusal) throw outcome;
+  return tripView(ctx, actor, outcome);
+}
+
+export function confirmPickup(ctx: Context, actor: Actor, id: string): Promise<TripView> {
+  return transaction(ctx, async (tx) => {
+    const trip = found(await lockTripOf(tx.db, actor.id, id));
+    if (sideOf(trip, actor) !== 'customer') throw wrongRole();
+    if (!BEFORE_PICKUP.includes(trip.status)) throw wrongStatus();
+    wakeAfterCommit(tx, `trip:${id}`);
+    return tripView(tx, actor, await updateTrip(tx.db, id, { pickupConfirmed: true }));
+  });
+}

@@ -1,0 +1,23 @@
+import { setOffLapsesAt } from '@dlt/domain/jobTimes';
+import { trips, type TripRow } from '../../db/schema/trips';
+import { deadline } from '../../runtime/deadlines';
+import { notify } from '../notifications/notify';
+import { moveTrip, type TripChange } from './moveTrip';
+import { overdueNotice } from './notices';
+import { closingStatus } from './oversight';
+
+function whenTimeRunsOut(trip: TripRow): TripChange {
+  if (trip.status === 'searching') return { status: 'no_driver' };
+  if (trip.status === 'requested') return { status: 'declined', endCause: 'unanswered' };
+  if (trip.status === 'confirmed') return { status: 'cancelled', endCause: 'not_held' };
+  if (setOffLapsesAt(trip)) return { status: 'confirmed' };
+  return { status: closingStatus(trip), endCause: 'overdue' };
+}
+
+export const statusRunsOut = deadline(trips, 'dueAt', async (tx, trip) => {
+  await moveTrip(tx, trip, whenTimeRunsOut(trip), 'system');
+});
+
+export const overdueReminder = deadline(trips, 'overdueReminderAt', (tx, trip) =>
+  notify(tx, trip.providerId, overdueNotice(trip)),
+);
