@@ -97,7 +97,9 @@ CREATE TABLE "notifications" (
 	"link" text,
 	"sent_at" timestamp (3) with time zone NOT NULL,
 	"read" boolean DEFAULT false NOT NULL,
-	"silent" boolean NOT NULL
+	"silent" boolean NOT NULL,
+	"retry_at" timestamp (3) with time zone,
+	"retries" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "saved_pickups" (
@@ -161,7 +163,17 @@ CREATE TABLE "positions" (
 	"lon" double precision NOT NULL,
 	"heading" double precision,
 	"at" timestamp (3) with time zone NOT NULL,
-	"received_at" timestamp (3) with time zone NOT NULL
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"trip_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"eta_min" integer,
+	"jump" jsonb,
+	"version" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "waits" (
+	"trip_id" uuid PRIMARY KEY NOT NULL,
+	"told_near" boolean DEFAULT false NOT NULL,
+	"late_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "offers" (
@@ -238,6 +250,7 @@ ALTER TABLE "providers" ADD CONSTRAINT "providers_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_provider_id_providers_user_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."providers"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "positions" ADD CONSTRAINT "positions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waits" ADD CONSTRAINT "waits_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_ride_id_trips_id_fk" FOREIGN KEY ("ride_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_driver_id_providers_user_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."providers"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -257,11 +270,14 @@ CREATE INDEX "weekly_hours_roll_at_index" ON "weekly_hours" USING btree ("roll_a
 CREATE INDEX "family_links_owner_id_index" ON "family_links" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "family_links_viewer_id_index" ON "family_links" USING btree ("viewer_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_serial_index" ON "notifications" USING btree ("user_id","serial");--> statement-breakpoint
+CREATE INDEX "unread_notifications" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "notifications_about_user_id_index" ON "notifications" USING btree ("about_user_id");--> statement-breakpoint
+CREATE INDEX "notifications_retry_at_index" ON "notifications" USING btree ("retry_at");--> statement-breakpoint
 CREATE INDEX "saved_pickups_user_id_index" ON "saved_pickups" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_default_pickup" ON "saved_pickups" USING btree ("user_id") WHERE "saved_pickups"."is_default";--> statement-breakpoint
 CREATE INDEX "providers_silence_check_at_index" ON "providers" USING btree ("silence_check_at");--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "waits_late_at_index" ON "waits" USING btree ("late_at");--> statement-breakpoint
 CREATE INDEX "offers_ride_id_index" ON "offers" USING btree ("ride_id");--> statement-breakpoint
 CREATE INDEX "offers_driver_id_index" ON "offers" USING btree ("driver_id");--> statement-breakpoint
 CREATE INDEX "offers_expires_at_index" ON "offers" USING btree ("expires_at");--> statement-breakpoint

@@ -18,6 +18,10 @@ const notification = z.object({
 });
 export type Notification = z.input<typeof notification>;
 
+/** Counting stops here, so that a neglected inbox costs no more than a tidy one. */
+export const MAX_UNREAD = 100;
+export const unreadCount = z.int().describe(`Unread notifications, counted up to ${MAX_UNREAD}`);
+
 export const notificationEndpoints = {
   listNotifications: {
     method: 'GET',
@@ -26,7 +30,7 @@ export const notificationEndpoints = {
     summary:
       "My inbox, newest first. A reply's cursor serves as `after` for newer ones and as `cursor` for older.",
     query: paging.extend(waiting.shape),
-    reply: listOf(notification).extend({ unread: z.int(), hasOlder: z.boolean() }),
+    reply: listOf(notification).extend({ unread: unreadCount, hasOlder: z.boolean() }),
   },
   markRead: {
     method: 'POST',

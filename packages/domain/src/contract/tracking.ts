@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
+import { unreadCount } from './notifications';
 import { tripStatus } from './trips';
 import { byId, instant, point, waiting } from './values';
 
-export const IGNORE_REASONS = [
+const IGNORE_REASONS = [
   'not_sharing',
   'null_island',
   'poor_accuracy',
@@ -36,7 +37,7 @@ export const trackingEndpoints = {
     reply: z.object({
       accepted: z.boolean(),
       reason: z.enum(IGNORE_REASONS).optional(),
-      unread: z.int(),
+      unread: unreadCount,
     }),
   },
   getProviderLocation: {

@@ -1,4 +1,5 @@
-import { bigint, boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { bigint, boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { ofUser } from './accounts';
 import { instant, ownId } from './columns';
 
@@ -18,6 +19,18 @@ export const notifications = pgTable(
     sentAt: instant().notNull(),
     read: boolean().notNull().default(false),
     silent: boolean().notNull(),
+    /** Set until the gateway has taken it, or the retries have run out. */
+    retryAt: instant(),
+    retries: integer().notNull().default(0),
   },
-  (table) => [index().on(table.userId, table.serial), index().on(table.aboutUserId)],
+  (table) => [
+    index().on(table.userId, table.serial),
+    index('unread_notifications')
+      .on(table.userId)
+      .where(sql`not ${table.read}`),
+    index().on(table.aboutUserId),
+    index().on(table.retryAt),
+  ],
 );
+
+export type NotificationRow = typeof notifications.$inferSelect;

@@ -1,0 +1,40 @@
+import { MAX_UNREAD } from '@dlt/domain/contract/notifications';
+import { and, desc, eq, inArray, lt, not, sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { onlyRow } from '../../db/rows';
+import { notifications, type NotificationRow } from '../../db/schema/notifications';
+
+const unreadBy = (userId: string | SQL) =>
+  and(eq(notifications.userId, userId), not(notifications.read));
+
+export const unreadOf = (userId: string | SQL): SQL<number> => sql`(
+  select count(*)::int
+  from (select from ${notifications} where ${unreadBy(userId)} limit ${sql.raw(String(MAX_UNREAD))}) unread
+)`;
+
+export async function countUnread(db: Db, userId: string): Promise<number> {
+  const { rows } = await db.execute<{ unread: number }>(sql`select ${unreadOf(userId)} as unread`);
+  return onlyRow(rows).unread;
+}
+
+export async function selectInbox(
+  db: Db,
+  userId: string,
+  beforeSerial: number | undefined,
+  limit: number,
+): Promise<NotificationRow[]> {
+  const older = beforeSerial === undefined ? undefined : lt(notifications.serial, beforeSerial);
+  return db
+    .select()
+    .from(notifications)
+    .where(and(eq(notifications.userId, userId), older))
+    .orderBy(desc(notifications.serial))
+    .limit(limit);
+}
+
+export async function updateRead(db: Db, userId: string, ids?: string[]): Promise<void> {
+  await db
+    .update(notifications)
+    .set({ read: true })
+    .where(and(unreadBy(userId), ids && inArray(notifications.id, ids)));
+}
