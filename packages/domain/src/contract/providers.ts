@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
-import { amount, byId, id, localDate, point, requiredText } from './values';
+import { problem } from './problems';
+import { amount, byId, id, instant, localDate, point, requiredText } from './values';
 import { CAR_CLASSES, CUSTOM_TYPES, TRANSMISSIONS, vehicle } from './vehicles';
 
 export const PROVIDER_KINDS = ['instructor', 'driver'] as const;
@@ -8,20 +9,21 @@ export type ProviderKind = (typeof PROVIDER_KINDS)[number];
 
 export const PROVIDER_STATUSES = ['pending', 'verified', 'rejected'] as const;
 
+export const DOCUMENTS = ['licence', 'certificate', 'insurance'] as const;
+export type DocumentKind = (typeof DOCUMENTS)[number];
+
+export const PHOTOS = ['portrait', ...DOCUMENTS, 'vehicle'] as const;
+export type PhotoKind = (typeof PHOTOS)[number];
+
+/** The longest side of a stored photo, at which a document's small print is still legible. */
+export const PHOTO_SIDE_PX = 2000;
+
 const hourlyPrice = amount.positive();
 const serviceArea = point.extend({ radiusKm: z.number().positive().max(200) });
 export type ServiceArea = z.output<typeof serviceArea>;
 
-export const applicationForm = z.object({
-  kind: z.enum(PROVIDER_KINDS),
-  licenceNo: requiredText(40),
-  licenceExpires: localDate,
-  insuranceExpires: localDate,
-  certificateNo: requiredText(40).optional(),
-  certificateExpires: localDate.optional(),
-  hourlyPrice: hourlyPrice.optional(),
-  transmission: z.enum(TRANSMISSIONS).optional(),
-  vehicle: z.object({
+export const vehicleForm = z
+  .object({
     make: requiredText(40),
     model: requiredText(40),
     colour: requiredText(30),
@@ -29,15 +31,58 @@ export const applicationForm = z.object({
     carClass: z.enum(CAR_CLASSES),
     customType: z.enum(CUSTOM_TYPES).nullish(),
     seats: z.int().min(1).max(16),
-  }),
-  photos: z.object({
-    portrait: id,
-    licence: id,
-    insurance: id,
-    vehicle: id,
-    certificate: id.optional(),
-  }),
+  })
+  .refine(({ carClass, customType }) => carClass !== 'custom' || customType, {
+    ...problem('required'),
+    path: ['customType'],
+  });
+
+const driverApplication = z.object({
+  kind: z.literal('driver'),
+  licenceNo: requiredText(40),
+  licenceExpires: localDate,
+  insuranceExpires: localDate,
+  vehicle: vehicleForm,
+  photos: z.object({ portrait: id, licence: id, insurance: id, vehicle: id }),
 });
+
+export const instructorApplication = driverApplication.extend({
+  kind: z.literal('instructor'),
+  certificateNo: requiredText(40),
+  certificateExpires: localDate,
+  hourlyPrice,
+  transmission: z.enum(TRANSMISSIONS),
+  photos: driverApplication.shape.photos.extend({ certificate: id }),
+});
+
+export const applicationForm = z.discriminatedUnion('kind', [
+  instructorApplication,
+  driverApplication,
+]);
+export type ApplicationForm = z.output<typeof applicationForm>;
+
+/** Everything that an operator vouches for. */
+export const credentials = z.object({
+  name: z.string(),
+  licenceNo: z.string(),
+  licenceExpires: localDate,
+  certificateNo: z.string().nullable(),
+  certificateExpires: localDate.nullable(),
+  insuranceExpires: localDate,
+  transmission: z.enum(TRANSMISSIONS).nullable(),
+  vehicle,
+  photos: z.record(z.enum(PHOTOS), id.nullable()),
+});
+export type Credentials = z.output<typeof credentials>;
+
+/** Credentials that are not in force: they wait for a review, or were turned down. */
+const application = z.object({
+  status: z.enum(['pending', 'rejected', 'withdrawn']),
+  reason: z.string().nullable(),
+  submittedAt: instant,
+  credentials,
+});
+export type Application = z.input<typeof application>;
 
 export const providerTerms = z.object({
   online: z.boolean(),
@@ -47,20 +92,21 @@ export const providerTerms = z.object({
   noticeHours: z.int().min(2).max(336),
   serviceArea: serviceArea.nullable(),
 });
+export type ProviderTerms = z.output<typeof providerTerms>;
 
 export const providerProfile = providerTerms.extend({
+  ...credentials.shape,
   userId: id,
   kind: z.enum(PROVIDER_KINDS),
   status: z.enum(PROVIDER_STATUSES),
-  licenceNo: z.string(),
-  certificateNo: z.string().nullable(),
   ratingAvg: z.number(),
   ratingCount: z.int(),
   hourlyPrice: hourlyPrice.nullable(),
-  transmission: z.enum(TRANSMISSIONS).nullable(),
-  vehicle,
   /** The last day on which every verified document is good. */
   validThrough: localDate.nullable(),
+  /** Goes up each time that the provider sends something new. */
+  version: z.int(),
+  application: application.nullable(),
 });
 export type ProviderProfile = z.input<typeof providerProfile>;
 
