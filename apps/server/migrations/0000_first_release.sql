@@ -82,7 +82,21 @@ CREATE TABLE "family_links" (
 	"viewer_id" uuid,
 	"invite_phone" text NOT NULL,
 	"status" text NOT NULL,
-	"sharing" boolean DEFAULT false NOT NULL
+	"addressee" text,
+	"code" text,
+	"wrong_tries" integer DEFAULT 0 NOT NULL,
+	"ends_at" timestamp (3) with time zone,
+	"sharing" boolean DEFAULT false NOT NULL,
+	"sharing_since" timestamp (3) with time zone,
+	"shared_trip_id" uuid,
+	CONSTRAINT "shared_only_once_accepted" CHECK (not "family_links"."sharing" or "family_links"."status" = 'accepted')
+);
+--> statement-breakpoint
+CREATE TABLE "invitation_tries" (
+	"link_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"wrong_tries" integer NOT NULL,
+	CONSTRAINT "invitation_tries_link_id_user_id_pk" PRIMARY KEY("link_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -278,6 +292,9 @@ ALTER TABLE "slots" ADD CONSTRAINT "slots_instructor_id_providers_user_id_fk" FO
 ALTER TABLE "weekly_hours" ADD CONSTRAINT "weekly_hours_instructor_id_providers_user_id_fk" FOREIGN KEY ("instructor_id") REFERENCES "public"."providers"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "family_links" ADD CONSTRAINT "family_links_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "family_links" ADD CONSTRAINT "family_links_viewer_id_users_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "family_links" ADD CONSTRAINT "family_links_shared_trip_id_trips_id_fk" FOREIGN KEY ("shared_trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitation_tries" ADD CONSTRAINT "invitation_tries_link_id_family_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."family_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitation_tries" ADD CONSTRAINT "invitation_tries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_pickups" ADD CONSTRAINT "saved_pickups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_provider_id_providers_user_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."providers"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -308,6 +325,10 @@ CREATE INDEX "open_slots" ON "slots" USING btree ("instructor_id","ends_at","sta
 CREATE INDEX "weekly_hours_roll_at_index" ON "weekly_hours" USING btree ("roll_at");--> statement-breakpoint
 CREATE INDEX "family_links_owner_id_index" ON "family_links" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "family_links_viewer_id_index" ON "family_links" USING btree ("viewer_id");--> statement-breakpoint
+CREATE INDEX "family_links_addressee_index" ON "family_links" USING btree ("addressee");--> statement-breakpoint
+CREATE INDEX "family_links_ends_at_index" ON "family_links" USING btree ("ends_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_link_per_pair" ON "family_links" USING btree ("owner_id","viewer_id") WHERE "family_links"."status" = 'accepted';--> statement-breakpoint
+CREATE INDEX "invitation_tries_user_id_index" ON "invitation_tries" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_serial_index" ON "notifications" USING btree ("user_id","serial");--> statement-breakpoint
 CREATE INDEX "unread_notifications" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "notifications_about_user_id_index" ON "notifications" USING btree ("about_user_id");--> statement-breakpoint

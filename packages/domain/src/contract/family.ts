@@ -6,7 +6,7 @@ import { byId, id, instant, listOf, phoneNumber, place, requiredText, waiting } 
 
 export const LINK_STATUSES = ['invited', 'accepted', 'revoked'] as const;
 
-const familyLink = z.object({
+export const familyLink = z.object({
   id,
   /** The caller's side of this link. */
   side: z.enum(['owner', 'viewer']),

@@ -2,6 +2,7 @@ import { accountEndpoints as endpoints } from '@dlt/domain/contract/accounts';
 import { languageOf } from '../../http/language';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
+import { deleteAccount } from './deletion';
 import { changePreferences, preferencesOf, profileOf, saveProfile } from './profile';
 
 export const accountsFeature: Feature = {
@@ -10,6 +11,7 @@ export const accountsFeature: Feature = {
     route(endpoints.putMe, ({ ctx, actor, body, request }) =>
       saveProfile(ctx, actor, body, languageOf(request)),
     ),
+    route(endpoints.deleteMe, ({ ctx, actor }) => deleteAccount(ctx, actor)),
     route(endpoints.getPreferences, ({ ctx, actor }) => preferencesOf(ctx, actor)),
     route(endpoints.changePreferences, ({ ctx, actor, body }) =>
       changePreferences(ctx, actor, body),

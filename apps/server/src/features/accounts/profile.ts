@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { Actor } from '../../http/gate';
 import { found } from '../../http/refusal';
 import type { Context } from '../../runtime/context';
+import { photoUrlOf } from '../providers/card';
 import { selectProfile, selectUser, updateUser, upsertUser } from './queries';
 
 type User = z.output<typeof accountEndpoints.getMe.reply>;
@@ -16,7 +17,7 @@ export async function profileOf({ db }: Context, actor: Actor): Promise<User> {
     authId: account.authId,
     name: user.name,
     phone: user.phone,
-    photoUrl: verified?.portraitId ? `/uploads/${verified.portraitId}` : null,
+    photoUrl: verified && photoUrlOf(verified.portraitId),
     roles: verified ? ['customer', verified.kind] : ['customer'],
     operator: account.operator,
     createdAt: user.createdAt,

@@ -1,3 +1,32 @@
+import { familyEndpoints as endpoints } from '@dlt/domain/contract/family';
+import { DAY } from '@dlt/domain/time';
+import { familyLinks } from '../../db/schema/family';
+import { wholeList } from '../../http/paging';
+import { poll } from '../../http/poll';
+import { route } from '../../http/route';
+import { purgeAfter } from '../../runtime/deadlines';
 import type { Feature } from '../feature';
+import { accept, invite } from './invitations';
+import { endLink, linksOf, setSharing } from './links';
+import { ownerLocation } from './location';
 
-export const familyFeature: Feature = { routes: [] };
+export const familyFeature: Feature = {
+  routes: [
+    route(endpoints.listFamilyLinks, ({ ctx, actor }) => linksOf(ctx, actor).then(wholeList)),
+    route(endpoints.inviteFamily, ({ ctx, actor, body }) => invite(ctx, actor, body.invitePhone)),
+    route(endpoints.acceptInvitation, ({ ctx, actor, params, body }) =>
+      accept(ctx, actor, params.id, body.code),
+    ),
+    route(endpoints.setSharing, ({ ctx, actor, params, body }) =>
+      setSharing(ctx, actor, params.id, body),
+    ),
+    route(endpoints.endFamilyLink, ({ ctx, actor, params }) => endLink(ctx, actor, params.id)),
+    route(endpoints.getFamilyLocation, (call) =>
+      poll(call, `family-link:${call.params.id}`, () =>
+        ownerLocation(call.ctx, call.actor, call.params.id),
+      ),
+    ),
+  ],
+  // An ended link outlasts the stored replies that quote it, so that a deletion can find them.
+  chores: [purgeAfter(familyLinks.endsAt, DAY)],
+};

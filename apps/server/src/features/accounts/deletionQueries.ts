@@ -1,0 +1,98 @@
+import { UNFINISHED } from '@dlt/domain/statuses';
+import { and, eq, inArray, like, or, type SQL } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { accounts, replays, users } from '../../db/schema/accounts';
+import { isOneOf } from '../../db/schema/columns';
+import { familyLinks } from '../../db/schema/family';
+import { notifications } from '../../db/schema/notifications';
+import { ratings, trips, type TripRow } from '../../db/schema/trips';
+import { notFound } from '../../http/refusal';
+import type { UserRow } from './queries';
+
+export const involving = (userId: string): SQL | undefined =>
+  or(eq(trips.customerId, userId), eq(trips.providerId, userId));
+
+const tripIdsOf = (db: Db, userId: string) =>
+  db.select({ id: trips.id }).from(trips).where(involving(userId));
+
+export async function lockUnfinishedTrips(db: Db, userId: string): Promise<TripRow[]> {
+  return db
+    .select()
+    .from(trips)
+    .where(and(involving(userId), isOneOf(trips.status, UNFINISHED)))
+    .orderBy(trips.id)
+    .for('no key update');
+}
+
+/** Stronger than `lockUser`: it also holds back every new row that would name this person. */
+export async function sealUser(db: Db, id: string): Promise<UserRow | undefined> {
+  const [user] = await db.select().from(users).where(eq(users.id, id)).for('update');
+  return user;
+}
+
+/** Trips keep their dates, class, amounts and stars, so that the other side's totals stand. */
+export async function anonymiseTrips(db: Db, userId: string): Promise<void> {
+  await db
+    .update(ratings)
+    .set({ comment: null })
+    .where(inArray(ratings.tripId, tripIdsOf(db, userId)));
+  await db
+    .update(trips)
+    .set({
+      pickup: null,
+      destination: null,
+      note: null,
+      customRequest: null,
+      customType: null,
+      vehicle: null,
+      pickupCode: null,
+      cancelReason: null,
+    })
+    .where(involving(userId));
+}
+
+/** Returns whose inboxes changed. */
+export async function deleteNoticesAbout(db: Db, userId: string): Promise<string[]> {
+  const inboxes = new Set<string>();
+  // One `or` of the two could use neither index.
+  for (const about of [
+    eq(notifications.aboutUserId, userId),
+    inArray(notifications.tripId, tripIdsOf(db, userId)),
+  ]) {
+    const gone = await db
+      .delete(notifications)
+      .where(about)
+      .returning({ of: notifications.userId });
+    gone.forEach((notice) => inboxes.add(notice.of));
+  }
+  return [...inboxes];
+}
+
+/** Returns their ids. Invitations to the person's number go too. */
+export async function deleteLinksOf(db: Db, userId: string, addressee: string): Promise<string[]> {
+  const links = await db
+    .delete(familyLinks)
+    .where(
+      or(
+        eq(familyLinks.ownerId, userId),
+        eq(familyLinks.viewerId, userId),
+        eq(familyLinks.addressee, addressee),
+      ),
+    )
+    .returning({ id: familyLinks.id });
+  return links.map((link) => link.id);
+}
+
+/** The keys stay taken, so that a late repeat of one of these requests still has no second effect. */
+export async function blankReplaysQuoting(db: Db, ids: [string, ...string[]]): Promise<void> {
+  const gone = notFound();
+  await db
+    .update(replays)
+    .set({ status: gone.status, body: JSON.stringify(gone.replyIn('en')) })
+    .where(or(...ids.map((id) => like(replays.body, `%${id}%`))));
+}
+
+/** Everything that is the person's alone goes with this row. */
+export async function deleteAccountRow(db: Db, id: string): Promise<void> {
+  await db.delete(accounts).where(eq(accounts.id, id));
+}

@@ -1,0 +1,74 @@
+import { addDays, dateAt, instantAt, mondayOf, type LocalDate } from '@dlt/domain/calendar';
+import { cashWeekOf, DAYS_IN_WEEK } from '@dlt/domain/cash';
+import type { CashRecord, CashWeek } from '@dlt/domain/contract/cash';
+import type { Page, Paging } from '@dlt/domain/contract/values';
+import { fareRange, isFareInRange } from '@dlt/domain/fares';
+import { roundMoney } from '@dlt/domain/money';
+import type { TripRow } from '../../db/schema/trips';
+import type { Actor } from '../../http/gate';
+import { pageOf, timeCursor } from '../../http/paging';
+import { notFound } from '../../http/refusal';
+import { formatsOf } from '../../region/formats';
+import { transaction, type Context } from '../../runtime/context';
+import { lockTrip, updateTrip } from '../trips/queries';
+import { fareOutOfRange } from '../trips/refusals';
+import { tripView, type TripView } from '../trips/view';
+import { selectEntries, selectUnsettled, type Entry } from './queries';
+import { fareIsFinal, notCompleted } from './refusals';
+
+export function entriesBetween(
+  { db, region }: Context,
+  actor: Actor,
+  { from, to }: { from?: LocalDate; to?: LocalDate },
+): Promise<Entry[]> {
+  return selectEntries(db, actor.id, {
+    start: from ? instantAt(from, 0, region.timeZone) : undefined,
+    end: to ? instantAt(addDays(to, 1), 0, region.timeZone) : undefined,
+  });
+}
+
+export async function cashWeek(ctx: Context, actor: Actor, day?: LocalDate): Promise<CashWeek> {
+  const from = mondayOf(day ?? dateAt(ctx.clock.now(), ctx.region.timeZone));
+  const entries = await entriesBetween(ctx, actor, { from, to: addDays(from, DAYS_IN_WEEK - 1) });
+  return cashWeekOf(from, entries, ctx.region);
+}
+
+export async function unsettledTrips(
+  { db }: Context,
+  actor: Actor,
+  paging: Paging,
+): Promise<Page<Entry>> {
+  const entries = await selectUnsettled(db, actor.id, paging);
+  return pageOf(entries, paging.limit, (last) => timeCursor(last.startsAt, last.tripId));
+}
+
+/** Only a ride that was closed for its driver is still without a fare. */
+function cashDueOf({ region }: Context, trip: TripRow, fareCash?: number): number {
+  const fare = fareCash === undefined ? trip.cashDue : roundMoney(fareCash, region.currency);
+  if (trip.cashDue !== null) {
+    if (fare !== trip.cashDue) throw fareIsFinal();
+    return trip.cashDue;
+  }
+  const range = fareRange(trip.quote, region.currency);
+  if (fare === null || !isFareInRange(fare, range)) throw fareOutOfRange(range, formatsOf(region));
+  return fare;
+}
+
+export function recordCash(
+  ctx: Context,
+  actor: Actor,
+  tripId: string,
+  { cashReceived, fareCash }: CashRecord,
+): Promise<TripView> {
+  return transaction(ctx, async (tx) => {
+    const trip = await lockTrip(tx.db, tripId);
+    if (trip?.providerId !== actor.id) throw notFound();
+    if (trip.status !== 'completed') throw notCompleted();
+
+    const recorded = await updateTrip(tx.db, tripId, {
+      cashDue: cashDueOf(tx, trip, fareCash),
+      cashReceived: roundMoney(cashReceived, tx.region.currency),
+    });
+    return tripView(tx, actor, recorded);
+  });
+}
