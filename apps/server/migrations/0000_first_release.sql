@@ -213,6 +213,7 @@ CREATE TABLE "positions" (
 	"at" timestamp (3) with time zone NOT NULL,
 	"received_at" timestamp (3) with time zone NOT NULL,
 	"trip_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"pace_kmh" real DEFAULT 0 NOT NULL,
 	"eta_min" integer,
 	"jump" jsonb,
 	"version" integer DEFAULT 0 NOT NULL

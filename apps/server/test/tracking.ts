@@ -1,4 +1,5 @@
 import { HOUR, plus, SECOND } from '@dlt/domain/time';
+import { expect, vi } from 'vitest';
 import { trips } from '../src/db/schema/trips';
 import { announceMove } from '../src/features/trips/announce';
 import { transaction } from '../src/runtime/context';
@@ -45,5 +46,24 @@ export async function carOnItsWay(town, { provider: given, ...details } = {}) {
     moveTo: (status, more) => provider.api.changeStatus({ params, body: { status, ...more } }),
     notices: async (type) =>
       (await customer.api.listNotifications()).items.filter((item) => item.type === type),
+  };
+}
+
+/** Starts a poll and resolves once it is waiting, with its answer still to come. */
+export async function waitingOn(town, poll) {
+  const { cursor } = await poll();
+  const listen = vi.spyOn(town.ctx.wakeups, 'listen');
+  const wake = vi.spyOn(town.ctx.wakeups, 'wake');
+  const reply = poll({ after: cursor, wait: 25 });
+  const [topic] = await vi.waitUntil(() => listen.mock.lastCall);
+  listen.mockRestore();
+  // Reads are answered in turn, so after this one the waiting poll has made its first.
+  await poll();
+  wake.mockClear();
+
+  return async () => {
+    const answer = await reply;
+    expect(wake).toHaveBeenCalledWith(topic);
+    return answer;
   };
 }

@@ -25,8 +25,12 @@ const LONGEST_DELAY = 60 * SECOND;
 
 const clockWasSetBack = (from: Fix, to: Fix): boolean => between(to.at, from.at) > LONGEST_DELAY;
 
-const followsOn = (from: Fix, to: Fix): boolean =>
-  to.at > from.at && straightKm(from, to) <= (TOP_SPEED_KMH * between(from.at, to.at)) / HOUR;
+export const speedKmh = (from: Fix, to: Fix): number =>
+  straightKm(from, to) / (between(from.at, to.at) / HOUR);
+
+/** Whether a car can have driven from one fix to the other. */
+export const followsOn = (from: Fix, to: Fix): boolean =>
+  to.at > from.at && speedKmh(from, to) <= TOP_SPEED_KMH;
 
 const FILTERS: { reason: IgnoreReason; ignores: (fix: Fix, history: PingHistory) => boolean }[] = [
   { reason: 'not_sharing', ignores: (_, { sharing }) => !sharing },

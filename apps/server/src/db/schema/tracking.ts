@@ -6,6 +6,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  real,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { ofUser } from './accounts';
@@ -22,6 +23,7 @@ export const positions = pgTable('positions', {
   receivedAt: instant().notNull(),
   /** The trips whose other side could see this person when the ping came. No other may show it. */
   tripIds: uuid().array().notNull().default([]),
+  paceKmh: real().notNull().default(0),
   etaMin: integer(),
   /** A later fix that was ignored as a jump, kept in case the next one bears it out. */
   jump: jsonb().$type<Point & { at: string }>(),

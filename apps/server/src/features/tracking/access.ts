@@ -17,7 +17,6 @@ export const SIDES = {
     visible: sql`${trips.customerVisible} and ${isOneOf(trips.status, BEFORE_PICKUP)}`,
   },
 };
-export type Side = keyof typeof SIDES;
 
 /**
  * The sign-in gate as a join, named `caller`: no row for an unknown token, and a null `id` for an

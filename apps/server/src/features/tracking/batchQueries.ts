@@ -1,4 +1,5 @@
-import type { Journey } from '@dlt/domain/eta';
+import type { Side } from '@dlt/domain/contract/trips';
+import type { Car, Journey } from '@dlt/domain/eta';
 import { ABOARD } from '@dlt/domain/statuses';
 import { sql, type SQL } from 'drizzle-orm';
 import { jsonStatement, type Json } from '../../db/jsonStatement';
@@ -6,7 +7,7 @@ import { isOneOf } from '../../db/schema/columns';
 import type { PositionRow, WaitRow } from '../../db/schema/tracking';
 import { trips } from '../../db/schema/trips';
 import { unreadOf } from '../notifications/queries';
-import { joinCaller, SIDES, type Side } from './access';
+import { joinCaller, SIDES } from './access';
 import { takenOnTrip, type StoredFix } from './position';
 
 export type Track = Json<Omit<PositionRow, 'userId'>>;
@@ -63,7 +64,7 @@ export const selectSenders = jsonStatement<string, Sender>(
     ) job on true
     left join lateral (
       select lat, lon, heading, at, received_at as "receivedAt", trip_ids as "tripIds",
-        eta_min as "etaMin", jump, version
+        pace_kmh as "paceKmh", eta_min as "etaMin", jump, version
       from positions where user_id = caller.id limit 1
     ) track on true`,
 );
@@ -72,15 +73,16 @@ export const selectSenders = jsonStatement<string, Sender>(
 export const upsertTracks = jsonStatement<Json<PositionRow>, { userId: string }>(
   'upsert_tracks',
   (tracks) => sql`
-    insert into positions (user_id, lat, lon, heading, at, received_at, trip_ids, eta_min, jump, version)
+    insert into positions
+      (user_id, lat, lon, heading, at, received_at, trip_ids, pace_kmh, eta_min, jump, version)
     select * from json_to_recordset(${tracks}) as track(
-      "userId" uuid, lat float8, lon float8, heading float8, at timestamptz,
-      "receivedAt" timestamptz, "tripIds" uuid[], "etaMin" int, jump jsonb, version int
+      "userId" uuid, lat float8, lon float8, heading float8, at timestamptz, "receivedAt" timestamptz,
+      "tripIds" uuid[], "paceKmh" real, "etaMin" int, jump jsonb, version int
     )
     order by "userId"
     on conflict (user_id) do update set
       lat = excluded.lat, lon = excluded.lon, heading = excluded.heading, at = excluded.at,
-      received_at = excluded.received_at, trip_ids = excluded.trip_ids,
+      received_at = excluded.received_at, trip_ids = excluded.trip_ids, pace_kmh = excluded.pace_kmh,
       eta_min = excluded.eta_min, jump = excluded.jump, version = excluded.version
     where positions.version < excluded.version
     returning user_id as "userId"`,
@@ -96,7 +98,7 @@ export interface Sighting {
   ordinal: number;
   callerId: string | null;
   trip: Journey | null;
-  fix: (Json<StoredFix> & Pick<PositionRow, 'etaMin'>) | null;
+  fix: (Json<StoredFix> & Car) | null;
 }
 
 const sightingsOf = (side: Side) =>
@@ -111,7 +113,8 @@ const sightingsOf = (side: Side) =>
         select
           (select trip from (select trips.status, trips.pickup, trips.destination) trip),
           (select fix from (
-            select lat, lon, heading, at, received_at as "receivedAt", eta_min as "etaMin"
+            select lat, lon, heading, at, received_at as "receivedAt",
+              pace_kmh as "paceKmh", eta_min as "etaMin"
             from positions
             where user_id = ${SIDES[side].person} and ${SIDES[side].visible} and ${takenOnTrip}
           ) fix)

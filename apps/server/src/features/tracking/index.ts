@@ -1,11 +1,11 @@
 import { trackingEndpoints as endpoints } from '@dlt/domain/contract/tracking';
+import type { Side } from '@dlt/domain/contract/trips';
 import { DAY } from '@dlt/domain/time';
 import { positions } from '../../db/schema/tracking';
 import { poll } from '../../http/poll';
 import { route, selfCheckingRoute, type Route } from '../../http/route';
 import { purgeAfter } from '../../runtime/deadlines';
 import type { Feature } from '../feature';
-import type { Side } from './access';
 import { locate, setCustomerVisible } from './locations';
 import { receivePing } from './pings';
 import { lateDeadline } from './wait';

@@ -1,4 +1,5 @@
 import type { trackingEndpoints } from '@dlt/domain/contract/tracking';
+import type { Side } from '@dlt/domain/contract/trips';
 import { etaMinutes } from '@dlt/domain/eta';
 import type { z } from 'zod';
 import { batched } from '../../db/batched';
@@ -6,7 +7,7 @@ import type { Db } from '../../db/database';
 import type { Actor } from '../../http/gate';
 import { found } from '../../http/refusal';
 import type { Context } from '../../runtime/context';
-import { refusalOf, type Side } from './access';
+import { refusalOf } from './access';
 import { selectSightings, type Look } from './batchQueries';
 import { positionOf } from './position';
 import { updateCustomerVisible } from './queries';
@@ -32,7 +33,7 @@ export async function locate(ctx: Context, side: Side, look: Look): Promise<Loca
   if (!fix) return { status, position: null, etaMin: null, cursor: status };
 
   const position = positionOf(fix, ctx.clock.now());
-  const etaMin = etaMinutes(fix, trip, fix.etaMin, ctx.settings);
+  const etaMin = etaMinutes(fix, trip, ctx.settings);
   // No accepted ping has the `at` of the one before, whatever the server's clock does.
   return { status, position, etaMin, cursor: `${status}.${position.at.getTime()}` };
 }

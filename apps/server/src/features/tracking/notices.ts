@@ -35,6 +35,6 @@ export const runningLate = (trip: TripRow): Notice => ({
         }
       : {
           en: `They will be more than ${LATE_MINUTES} minutes behind. The map shows where they are.`,
-          es: `Tardará más de ${LATE_MINUTES} minutos de lo previsto. El mapa muestra dónde está.`,
+          es: `Llegará con más de ${LATE_MINUTES} minutos de retraso. El mapa muestra dónde está.`,
         },
 });

@@ -1,5 +1,6 @@
 import { etaMinutes, lateFrom } from '@dlt/domain/eta';
-import { APPROACHING } from '@dlt/domain/statuses';
+import { isInTimeToChange } from '@dlt/domain/lifecycle';
+import { BEFORE_PICKUP } from '@dlt/domain/statuses';
 import { MINUTE, plus } from '@dlt/domain/time';
 import type { TripRow } from '../../db/schema/trips';
 import type { Tx } from '../../runtime/context';
@@ -7,13 +8,13 @@ import type { TripReaction } from '../trips/move';
 import { deleteWait, restartWait, selectPosition } from './queries';
 
 const isAwaited = (trip: TripRow | null): boolean =>
-  trip !== null && (trip.status === 'confirmed' || APPROACHING.includes(trip.status));
+  trip !== null && (trip.status === 'confirmed' || BEFORE_PICKUP.includes(trip.status));
 
 /** An instructor is due at the lesson's start, and a driver after the drive from where they accept. */
 async function expectedAt({ db, clock, settings }: Tx, trip: TripRow): Promise<Date | null> {
   if (trip.kind === 'lesson') return trip.startsAt;
   const car = trip.providerId && (await selectPosition(db, trip.providerId));
-  const minutes = car && etaMinutes(car, trip, null, settings);
+  const minutes = car && etaMinutes(car, trip, settings);
   return minutes ? plus(clock.now(), minutes * MINUTE) : null;
 }
 
@@ -21,7 +22,11 @@ async function expectedAt({ db, clock, settings }: Tx, trip: TripRow): Promise<D
 export const trackingReaction: TripReaction = async (tx, { before, after }) => {
   if (!isAwaited(after)) {
     if (isAwaited(before)) await deleteWait(tx.db, after.id);
-  } else if (!isAwaited(before)) {
+    return;
+  }
+  // Setting off by mistake, hours early, must not use up the notices of the real pickup.
+  const falseStart = after.status === 'confirmed' && isInTimeToChange(after.startsAt, tx.clock.now());
+  if (!isAwaited(before) || falseStart) {
     const expected = await expectedAt(tx, after);
     await restartWait(tx.db, after.id, expected && lateFrom(expected));
   }

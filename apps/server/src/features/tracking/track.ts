@@ -1,5 +1,5 @@
 import type { IgnoreReason } from '@dlt/domain/contract/tracking';
-import { etaMinutes } from '@dlt/domain/eta';
+import { etaMinutes, paceAfter } from '@dlt/domain/eta';
 import { headingOf, reasonToIgnore, type Fix } from '@dlt/domain/pingFilter';
 import type { Context } from '../../runtime/context';
 import type { Sender, Track } from './batchQueries';
@@ -23,7 +23,8 @@ export function judge(
   const { online, job, pickupIds, familyLinkIds } = sender;
   const tripIds = job ? [job.id, ...pickupIds] : pickupIds;
   const sharing = online === true || tripIds.length > 0 || familyLinkIds.length > 0;
-  const reason = reasonToIgnore(fix, { sharing, latest: fixOf(track), jump: fixOf(track?.jump) });
+  const latest = fixOf(track);
+  const reason = reasonToIgnore(fix, { sharing, latest, jump: fixOf(track?.jump) });
 
   const { lat, lon } = fix;
   const at = fix.at.toISOString();
@@ -33,15 +34,16 @@ export function judge(
   }
   if (reason) return { reason };
 
+  const paceKmh = track && latest ? paceAfter(track.paceKmh, latest, fix) : settings.speedKmh;
+  const car = { lat, lon, paceKmh, etaMin: track?.etaMin ?? null };
   return {
     track: {
-      lat,
-      lon,
+      ...car,
       heading: headingOf(fix),
       at,
       receivedAt: clock.now().toISOString(),
       tripIds,
-      etaMin: job && etaMinutes(fix, job, track?.etaMin ?? null, settings),
+      etaMin: job && etaMinutes(car, job, settings),
       jump: null,
       version,
     },

@@ -12,7 +12,7 @@ const NOTICES = { near: nearlyThere, late: runningLate };
 
 async function tell(tx: Tx, tripId: string, news: News): Promise<void> {
   const trip = await selectTrip(tx.db, tripId);
-  if (trip) await notify(tx, trip.customerId, NOTICES[news](trip));
+  if (trip && trip.status !== 'arrived') await notify(tx, trip.customerId, NOTICES[news](trip));
 }
 
 function tellOnce(ctx: Context, tripId: string, news: News): Promise<void> {
