@@ -7,6 +7,7 @@ import { test as base } from 'vitest';
 import { accounts, sessions, users } from '../src/db/schema/accounts';
 import { providers, vehicles } from '../src/db/schema/providers';
 import { routes, schedule } from '../src/features';
+import { localGateway } from '../src/features/notifications/gateway';
 import { buildApp } from '../src/http/app';
 import { hashToken } from '../src/http/gate';
 import { sampleRegion } from '../src/region/region';
@@ -134,12 +135,14 @@ export const test = base.extend({
   region: async ({}, use) => use(await sampleRegion()),
   town: async ({ database, region }, use) => {
     await emptyTables(database);
+    const wakeups = new Wakeups();
     const ctx = {
       db: database.db,
       clock: new StillClock(OPENING_TIME),
       region,
       settings: settingsFile.parse({}),
-      wakeups: new Wakeups(),
+      wakeups,
+      gateway: localGateway(wakeups),
       log: pino({ level: 'error' }),
     };
     const app = await buildApp(ctx, routes);

@@ -59,7 +59,8 @@ export async function answerOnce(
   handle: Route['handle'],
 ): Promise<string | undefined> {
   const { ctx, request, reply } = call;
-  const requestHash = hash('sha256', JSON.stringify([request.url, request.body]), 'base64url');
+  const content = Buffer.isBuffer(call.body) ? hash('sha256', call.body) : call.body;
+  const requestHash = hash('sha256', JSON.stringify([request.url, content]), 'base64url');
   const thisKey = and(eq(replays.accountId, owner.accountId), eq(replays.key, owner.key));
 
   const { status, body } = await transaction(ctx, async (tx) => {

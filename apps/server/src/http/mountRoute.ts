@@ -31,7 +31,7 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
 export function mountRoute(
   app: FastifyInstance,
   ctx: Context,
-  { endpoint, checksOwnToken, handle }: Route,
+  { endpoint, checksOwnToken, read, handle }: Route,
 ): void {
   const { method, path, access, produces } = endpoint;
   const status = successStatus(endpoint);
@@ -47,7 +47,8 @@ export function mountRoute(
       if (!checksOwnToken) request.actor = await admit(ctx, request.tokenHash, access);
     },
     handler: async (request, reply) => {
-      const { params, query, body, actor, tokenHash } = request;
+      const { params, query, actor, tokenHash } = request;
+      const body = read ? await read(request) : request.body;
       const call: Call = { ctx, request, reply, params, query, body, actor, tokenHash };
       reply.code(status);
 

@@ -12,6 +12,12 @@ export class Refusal extends Error {
     super(text.en);
   }
 
+  /** The cause goes to the log, never to the caller. */
+  causedBy(cause: unknown): this {
+    this.cause = cause;
+    return this;
+  }
+
   replyIn(language: Language): ErrorReply {
     return { code: this.code, message: this.text[language], ...this.details };
   }

@@ -25,6 +25,8 @@ export type Call = Exchange & Parsed<Required<Endpoint>> & { actor?: Actor; toke
 export interface Route {
   endpoint: Endpoint;
   checksOwnToken: boolean;
+  /** Takes in a body that is not JSON before any transaction starts, as a phone may send slowly. */
+  read?: (request: FastifyRequest) => Promise<Buffer>;
   handle: (call: Call) => unknown;
 }
 
@@ -36,6 +38,15 @@ export function route<E extends Endpoint>(
   >,
 ): Route {
   return { endpoint, checksOwnToken: false, handle: handle as Route['handle'] };
+}
+
+/** A route whose body is the file that `read` takes from the request. */
+export function uploadRoute<E extends Endpoint>(
+  endpoint: E,
+  read: NonNullable<Route['read']>,
+  handle: NoInfer<Handler<E, { actor: Actor; body: Buffer }>>,
+): Route {
+  return { endpoint, checksOwnToken: false, read, handle: handle as Route['handle'] };
 }
 
 /** For the hot paths, whose one batched statement checks the token too. */

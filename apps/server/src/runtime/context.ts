@@ -1,7 +1,9 @@
+import type { NotificationSender } from '@dlt/domain/notificationGateway';
 import type { Logger } from 'pino';
 import type { Db } from '../db/database';
 import type { Region } from '../region/region';
 import type { Clock } from './clock';
+import type { Issuer } from './issuer';
 import type { Settings } from './settings';
 import type { Topic, Wakeups } from './wakeups';
 
@@ -11,13 +13,18 @@ export interface Context {
   clock: Clock;
   region: Region;
   settings: Settings;
+  issuer: Issuer;
+  gateway: NotificationSender;
   wakeups: Wakeups;
   log: Logger;
 }
 
+/** It is given the context from outside the transaction, which has ended by then. */
+type Effect = (ctx: Context) => void;
+
 /** A context whose `db` is an open transaction. */
 export interface Tx extends Context {
-  afterCommit(effect: () => void): void;
+  afterCommit(effect: Effect): void;
 }
 
 /** Runs `work` atomically. Inside another transaction it is a savepoint. */
@@ -25,13 +32,13 @@ export async function transaction<Result>(
   ctx: Context | Tx,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
-  const effects: (() => void)[] = [];
+  const effects: Effect[] = [];
   const result = await ctx.db.transaction((db) =>
     work({ ...ctx, db, afterCommit: (effect) => effects.push(effect) }),
   );
   for (const effect of effects) {
     if ('afterCommit' in ctx) ctx.afterCommit(effect);
-    else effect();
+    else effect(ctx);
   }
   return result;
 }

@@ -13,7 +13,23 @@ const rates = ({ base, perKm, perMin }: FareRates): z.ZodPrefault<z.ZodType<Fare
     .prefault({});
 };
 
+const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
+
+const secureUrl = z.url({ abort: true, protocol: /^https?$/ }).refine((url) => {
+  const { protocol, hostname } = new URL(url);
+  return protocol === 'https:' || THIS_MACHINE.includes(hostname);
+}, 'Must start with https://, unless it is on this machine.');
+
+const issuer = z.strictObject({
+  url: secureUrl,
+  clientId: z.string().trim().min(1),
+  clientSecret: z.string().min(1).optional(),
+});
+export type IssuerSettings = z.output<typeof issuer>;
+
 export const settingsFile = z.strictObject({
+  publicUrl: secureUrl.transform((url) => new URL(url).origin).optional(),
+  issuer: issuer.optional(),
   fares: z
     .strictObject({
       economy: rates(DEFAULT_FARES.economy),

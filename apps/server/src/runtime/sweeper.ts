@@ -1,6 +1,6 @@
-import { setImmediate, setTimeout } from 'node:timers/promises';
-import { between, latest, MINUTE } from '@dlt/domain/time';
-import type { StillClock } from './clock';
+import { setImmediate } from 'node:timers/promises';
+import { between, latest, MINUTE, plus } from '@dlt/domain/time';
+import type { SettableClock } from './clock';
 import type { Context } from './context';
 import { pendingDeadlines, type Chore, type Deadline } from './deadlines';
 
@@ -12,43 +12,64 @@ export interface Schedule {
 const SWEEP_INTERVAL = 250;
 const CHORE_INTERVAL = MINUTE;
 
-/** Fires deadlines as they pass, until the returned function is called. */
-export function startSweeping(ctx: Context, { deadlines, chores }: Schedule): () => Promise<void> {
-  let running = true;
-  let choresDoneAt = new Date(0);
-  // A failure leaves its row due, so the next sweep tries it again.
-  const report = (err: unknown): void => ctx.log.error({ err }, 'A timer failed');
+/** Fires deadlines as they pass, and does the chores. */
+export class Sweeper {
+  private running = false;
+  private timer?: NodeJS.Timeout;
+  private lastTurn: Promise<unknown> = Promise.resolve();
+  private choresDoneAt = new Date(0);
 
-  async function drain(deadline: Deadline): Promise<void> {
-    // The embedded database blocks the event loop, so let requests in between rows.
-    while (running && (await deadline.fireNext(ctx))) await setImmediate();
+  constructor(
+    private readonly ctx: Context,
+    private readonly schedule: Schedule,
+  ) {}
+
+  start(): void {
+    this.running = true;
+    this.timer = setTimeout(async () => {
+      await this.inTurn(() => this.sweep()).catch(this.report);
+      if (this.running) this.timer?.refresh();
+    }, SWEEP_INTERVAL);
   }
 
-  async function sweep(): Promise<void> {
-    for (const { deadline, dueAt } of await pendingDeadlines(ctx, deadlines)) {
-      if (dueAt <= ctx.clock.now()) await drain(deadline).catch(report);
-    }
-    if (between(choresDoneAt, ctx.clock.now()) < CHORE_INTERVAL) return;
-    choresDoneAt = ctx.clock.now();
-    for (const chore of chores) await chore(ctx).catch(report);
+  async stop(): Promise<void> {
+    this.running = false;
+    clearTimeout(this.timer);
+    await this.lastTurn;
   }
 
-  const loop = (async () => {
-    while (running) {
-      await sweep().catch(report);
-      await setTimeout(SWEEP_INTERVAL);
-    }
-  })();
+  /** Puts the context's clock forward between two sweeps, and answers with the new time. */
+  advance(clock: SettableClock, milliseconds: number): Promise<Date> {
+    return this.inTurn(async () => {
+      await advanceTo({ ...this.ctx, clock }, this.schedule, plus(clock.now(), milliseconds));
+      return clock.now();
+    });
+  }
 
-  return () => {
-    running = false;
-    return loop;
-  };
+  private readonly report = (err: unknown): void => this.ctx.log.error({ err }, 'A sweep failed');
+
+  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const turn = this.lastTurn.then(work);
+    this.lastTurn = turn.catch(() => {});
+    return turn;
+  }
+
+  private async sweep(): Promise<void> {
+    const { ctx, schedule } = this;
+    for (const { deadline, dueAt } of await pendingDeadlines(ctx, schedule.deadlines)) {
+      if (dueAt > ctx.clock.now()) break;
+      // The embedded database blocks the event loop, so let requests in between rows.
+      while (this.running && (await deadline.fireNext(ctx))) await setImmediate();
+    }
+    if (between(this.choresDoneAt, ctx.clock.now()) < CHORE_INTERVAL) return;
+    this.choresDoneAt = ctx.clock.now();
+    for (const chore of schedule.chores) await chore(ctx).catch(this.report);
+  }
 }
 
-/** Moves a still clock to `target`, firing each deadline on the way at its own time. */
+/** Moves the clock to `target`, firing each deadline on the way at its own time. */
 export async function advanceTo(
-  ctx: Context & { clock: StillClock },
+  ctx: Context & { clock: SettableClock },
   { deadlines, chores }: Schedule,
   target: Date,
 ): Promise<void> {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
-import { requiredText } from './values';
+import { id, requiredText } from './values';
 
 const idToken = requiredText(8192);
 
@@ -39,7 +39,7 @@ export const authEndpoints = {
     access: 'public',
     summary: 'Exchange an identity token for a session token',
     body: z.object({ idToken }),
-    reply: z.object({ token: z.string() }),
+    reply: z.object({ token: z.string(), accountId: id }),
   },
   closeSession: { method: 'DELETE', path: '/auth/session', access: 'session', summary: 'Sign out' },
 } as const satisfies Endpoints;

@@ -1,0 +1,2 @@
+/** A mistake that the person at the command line can mend. It is printed without a stack. */
+export class SetupError extends Error {}
