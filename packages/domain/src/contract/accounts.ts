@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../language';
 import type { Endpoints } from './endpoint';
+import { PROVIDER_KINDS } from './providers';
 import { id, instant, phoneNumber, requiredText } from './values';
 
 export const profileForm = z.object({ name: requiredText(100), phone: phoneNumber });
@@ -12,6 +13,8 @@ const user = z.object({
   phone: z.string(),
   photoUrl: z.string().nullable(),
   roles: z.array(z.enum(['customer', 'instructor', 'driver'])),
+  /** The kind applied for, whether or not it is verified. */
+  providerKind: z.enum(PROVIDER_KINDS).nullable(),
   operator: z.boolean(),
   createdAt: instant,
   deletionRequestedAt: instant.nullable(),

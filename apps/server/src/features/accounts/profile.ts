@@ -19,6 +19,7 @@ export async function profileOf({ db }: Context, actor: Actor): Promise<User> {
     phone: user.phone,
     photoUrl: verified && photoUrlOf(verified.portraitId),
     roles: verified ? ['customer', verified.kind] : ['customer'],
+    providerKind: provider?.kind ?? null,
     operator: account.operator,
     createdAt: user.createdAt,
     // Deletion happens at once, so no profile is ever waiting for it.
