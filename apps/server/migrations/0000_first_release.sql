@@ -333,6 +333,7 @@ CREATE INDEX "invitation_tries_user_id_index" ON "invitation_tries" USING btree 
 CREATE INDEX "notifications_user_id_serial_index" ON "notifications" USING btree ("user_id","serial");--> statement-breakpoint
 CREATE INDEX "unread_notifications" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "notifications_about_user_id_index" ON "notifications" USING btree ("about_user_id");--> statement-breakpoint
+CREATE INDEX "notifications_trip_id_index" ON "notifications" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "notifications_retry_at_index" ON "notifications" USING btree ("retry_at");--> statement-breakpoint
 CREATE INDEX "saved_pickups_user_id_index" ON "saved_pickups" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_default_pickup" ON "saved_pickups" USING btree ("user_id") WHERE "saved_pickups"."is_default";--> statement-breakpoint

@@ -29,6 +29,7 @@ export const notifications = pgTable(
       .on(table.userId)
       .where(sql`not ${table.read}`),
     index().on(table.aboutUserId),
+    index().on(table.tripId),
     index().on(table.retryAt),
   ],
 );
