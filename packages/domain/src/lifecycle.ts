@@ -37,7 +37,7 @@ const RIDE_MOVES: Move<RideStatus>[] = [
   ['on_trip', 'cancelled', 'provider'],
 ];
 
-export const MOVES: Record<TripKind, Move<TripStatus>[]> = {
+const MOVES: Record<TripKind, Move<TripStatus>[]> = {
   lesson: LESSON_MOVES,
   ride: RIDE_MOVES,
 };

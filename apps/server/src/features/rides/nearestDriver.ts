@@ -19,22 +19,35 @@ interface Look {
   today: LocalDate;
 }
 
-/**
- * Finds the nearest driver who may be offered this ride, and locks them, so that a search running
- * at the same moment takes the next one. Positions are sorted first, which lets the other checks
- * stop at the first driver who passes.
- */
-export async function lockNearestDriver(
+type Driver = Point & { id: string };
+
+/** In a busy town someone is this close, and thousands of others need not be sorted. */
+const CLOSE_BY_KM = 1;
+
+/** The nearest driver who may be offered this ride, locked so that a rival search takes the next. */
+export async function lockNearestDriver(db: Db, look: Look): Promise<Driver | undefined> {
+  return (
+    (await nearestWithin(db, look, CLOSE_BY_KM)) ?? nearestWithin(db, look, DISPATCH_RADIUS_KM)
+  );
+}
+
+// Free cars are sorted first, which lets the remaining checks stop at the first driver who passes.
+async function nearestWithin(
   db: Db,
   { ride, passOver, now, today }: Look,
-): Promise<(Point & { id: string }) | undefined> {
+  radiusKm: number,
+): Promise<Driver | undefined> {
   const { pickup } = ride;
-  const box = boundsAround(pickup, DISPATCH_RADIUS_KM);
+  const box = boundsAround(pickup, radiusKm);
   const north = sql`((${positions.lat} - ${pickup.lat}) / ${box.north - pickup.lat})`;
   const east = sql`((${positions.lon} - ${pickup.lon}) / ${box.east - pickup.lon})`;
   // 0 at the pickup, and 1 at the edge of the radius.
   const reach = sql<number>`${north} * ${north} + ${east} * ${east}`;
 
+  const job = db
+    .select({ id: trips.id })
+    .from(trips)
+    .where(and(eq(trips.providerId, positions.userId), isOneOf(trips.status, UNDER_WAY)));
   const nearby = db
     .select({
       id: positions.userId,
@@ -43,20 +56,20 @@ export async function lockNearestDriver(
       reach: reach.as('reach'),
     })
     .from(positions)
+    .innerJoin(vehicles, eq(vehicles.providerId, positions.userId))
     .where(
       and(
         between(positions.lat, box.south, box.north),
         between(positions.lon, box.west, box.east),
         gte(positions.receivedAt, plus(now, -FRESH_FOR_OFFERS)),
         notInArray(positions.userId, [ride.customerId, ...passOver]),
+        eq(vehicles.carClass, ride.carClass),
+        ride.customType ? eq(vehicles.customType, ride.customType) : undefined,
+        notExists(job),
       ),
     )
     .orderBy((selected) => selected.reach)
     .as('nearby');
-  const job = db
-    .select({ id: trips.id })
-    .from(trips)
-    .where(and(eq(trips.providerId, nearby.id), isOneOf(trips.status, UNDER_WAY)));
   const liveOffer = db
     .select({ id: offers.id })
     .from(offers)
@@ -64,20 +77,16 @@ export async function lockNearestDriver(
   const eligible = db
     .select({ id: providers.userId })
     .from(providers)
-    .innerJoin(vehicles, eq(vehicles.providerId, providers.userId))
     .where(
       and(
         eq(providers.userId, nearby.id),
         eq(providers.kind, 'driver'),
         eq(providers.online, true),
         inGoodStanding(today),
-        eq(vehicles.carClass, ride.carClass),
-        ride.customType ? eq(vehicles.customType, ride.customType) : undefined,
-        notExists(job),
         notExists(liveOffer),
       ),
     )
-    .for('no key update', { of: providers, skipLocked: true })
+    .for('no key update', { skipLocked: true })
     .as('eligible');
 
   const [driver] = await db

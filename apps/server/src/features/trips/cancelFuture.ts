@@ -11,8 +11,10 @@ export async function cancelFutureLessons(
   tx: Tx,
   userId: string,
   endCause: Extract<EndCause, 'account_deleted' | 'verification_withdrawn'>,
+  from?: Date,
 ): Promise<void> {
   for (const lesson of await lockFutureLessons(tx.db, userId)) {
+    if (from && lesson.startsAt < from) continue;
     if (endCause === 'account_deleted' || lesson.providerId === userId)
       await moveTrip(tx, lesson, { status: 'cancelled', endCause }, 'system');
   }

@@ -56,7 +56,8 @@ function cancellation(ctx: Context, trip: TripRow, side: Side, reason?: string):
   }
   if (!reason && cancelNeedsReason({ ...trip, side, start: trip.startsAt }, now))
     throw reasonRequired();
-  if (trip.kind === 'ride' && side === 'provider' && !trip.startedAt) return SEARCH_AGAIN;
+  if (trip.kind === 'ride' && side === 'provider' && !trip.startedAt)
+    return { ...SEARCH_AGAIN, cancelReason: reason || null };
   return { ...cancelled, cancelReason: reason || null };
 }
 

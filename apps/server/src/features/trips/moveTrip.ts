@@ -28,7 +28,7 @@ function stampsFor({ kind, quote }: TripRow, status: TripStatus, now: Date): Par
       return { underWayAt: null, arrivedAt: null };
     case 'accepted':
     case 'en_route':
-      return { underWayAt: now };
+      return { underWayAt: now, cancelReason: null };
     case 'arrived':
       return { arrivedAt: now };
     case 'in_progress':

@@ -109,9 +109,12 @@ const WORDINGS: Record<Exclude<TripStatus, 'requested'>, (facts: Facts) => Wordi
       why(facts, { en: `${facts.name} cannot take it.`, es: `${facts.name} no puede darla.` }),
     ),
   }),
-  searching: () => ({
+  searching: (facts) => ({
     title: { en: 'Finding you another driver', es: 'Buscando otro conductor' },
-    body: { en: 'Your driver had to cancel.', es: 'Tu conductor ha tenido que cancelar.' },
+    body: why(facts, {
+      en: 'Your driver had to cancel.',
+      es: 'Tu conductor ha tenido que cancelar.',
+    }),
   }),
   no_driver: () => ({
     title: { en: 'No driver found', es: 'No hemos encontrado conductor' },

@@ -11,7 +11,7 @@ import { providers, vehicles } from '../../db/schema/providers';
 import { ratings, trips, type RatingRow, type TripRow } from '../../db/schema/trips';
 import { following } from '../../http/paging';
 
-const involving = (userId: string): SQL | undefined =>
+export const involving = (userId: string): SQL | undefined =>
   or(eq(trips.customerId, userId), eq(trips.providerId, userId));
 
 export async function selectTripOf(
@@ -40,7 +40,7 @@ export function lockFutureLessons(db: Db, userId: string): Promise<TripRow[]> {
   return lockTrips(db, and(involving(userId), isOneOf(trips.status, ['requested', 'confirmed'])));
 }
 
-async function lockTrips(db: Db, which: SQL | undefined): Promise<TripRow[]> {
+export async function lockTrips(db: Db, which: SQL | undefined): Promise<TripRow[]> {
   return db.select().from(trips).where(which).orderBy(trips.id).for('no key update');
 }
 
@@ -61,7 +61,8 @@ export async function selectTripPage(
 ): Promise<TripRow[]> {
   const unfinished = isOneOf(trips.status, UNFINISHED);
   const past = when === 'past';
-  const inOrder = (): SQL[] => [trips.startsAt, trips.id].map(past ? desc : asc);
+  // By name, because Drizzle leaves its casing out of a union's order.
+  const inOrder = [sql`starts_at`, sql`id`].map(past ? desc : asc);
   const as = (own: Side) =>
     db
       .select()
@@ -73,12 +74,12 @@ export async function selectTripPage(
           following(cursor, past ? 'desc' : 'asc', trips.startsAt, trips.id),
         ),
       )
-      .orderBy(...inOrder())
+      .orderBy(...inOrder)
       .limit(limit + 1);
 
   if (side) return as(side);
   return unionAll(as('customer'), as('provider'))
-    .orderBy(...inOrder())
+    .orderBy(...inOrder)
     .limit(limit + 1);
 }
 

@@ -40,7 +40,7 @@ export async function tellOfMove(
       topic: isActive || ACTIVE.includes(before.status) ? 'trips' : 'bookings',
       tripId: after.id,
       // The notice of a deletion names nobody, and must outlive it.
-      aboutUserId: after.endCause === 'account_deleted' ? null : other.id,
+      aboutUserId: after.endCause === 'account_deleted' ? null : (other.id ?? before.providerId),
       link: `/${isActive || after.status === 'no_driver' ? 'tracking' : 'trip'}/${after.id}`,
     });
   }
