@@ -3,6 +3,7 @@ import { admit } from '../../http/gate';
 import { poll } from '../../http/poll';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
+import { retryDeadline } from './delivery';
 import { markRead, readInbox } from './inbox';
 
 export const notificationsFeature: Feature = {
@@ -16,4 +17,5 @@ export const notificationsFeature: Feature = {
     }),
     route(endpoints.markRead, ({ ctx, actor, body }) => markRead(ctx, actor, body.ids)),
   ],
+  deadlines: [retryDeadline],
 };

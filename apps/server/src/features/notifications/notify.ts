@@ -1,9 +1,8 @@
 import type { NotificationTopic } from '@dlt/domain/contract/accounts';
 import type { Localized } from '@dlt/domain/language';
-import { eq } from 'drizzle-orm';
-import { users } from '../../db/schema/accounts';
-import { notifications } from '../../db/schema/notifications';
-import { wakeAfterCommit, type Tx } from '../../runtime/context';
+import type { Tx } from '../../runtime/context';
+import { retryAfter, sendAfterCommit } from './delivery';
+import { insertNotification, selectRecipient } from './queries';
 
 export interface Notice {
   type: string;
@@ -25,15 +24,16 @@ export async function notify(
   { topic, title, body, ...notice }: Notice,
 ): Promise<void> {
   if (!userId) return;
-  const [user] = await tx.db.select().from(users).where(eq(users.id, userId));
+  const user = await selectRecipient(tx.db, userId);
   if (!user) return;
-  await tx.db.insert(notifications).values({
+  const notification = await insertNotification(tx.db, {
     ...notice,
     userId,
     title: title[user.language],
     body: body[user.language],
     sentAt: tx.clock.now(),
     silent: topic !== undefined && user.mutedTopics.includes(topic),
+    ...retryAfter(0, tx.clock.now()),
   });
-  wakeAfterCommit(tx, `inbox:${userId}`);
+  sendAfterCommit(tx, notification);
 }

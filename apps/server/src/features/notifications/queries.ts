@@ -1,7 +1,9 @@
+import type { Preferences } from '@dlt/domain/contract/accounts';
 import { MAX_UNREAD } from '@dlt/domain/contract/notifications';
 import { and, desc, eq, inArray, lt, not, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { onlyRow } from '../../db/rows';
+import { users } from '../../db/schema/accounts';
 import { notifications, type NotificationRow } from '../../db/schema/notifications';
 
 const unreadBy = (userId: string | SQL) =>
@@ -37,4 +39,28 @@ export async function updateRead(db: Db, userId: string, ids?: string[]): Promis
     .update(notifications)
     .set({ read: true })
     .where(and(unreadBy(userId), ids && inArray(notifications.id, ids)));
+}
+
+export async function selectRecipient(
+  db: Db,
+  userId: string,
+): Promise<Pick<Preferences, 'language' | 'mutedTopics'> | undefined> {
+  const { language, mutedTopics } = users;
+  const [user] = await db.select({ language, mutedTopics }).from(users).where(eq(users.id, userId));
+  return user;
+}
+
+export async function insertNotification(
+  db: Db,
+  notification: typeof notifications.$inferInsert,
+): Promise<NotificationRow> {
+  return onlyRow(await db.insert(notifications).values(notification).returning());
+}
+
+export async function updateRetry(
+  db: Db,
+  ids: string[],
+  retry: { retries?: number; retryAt: Date | null },
+): Promise<void> {
+  await db.update(notifications).set(retry).where(inArray(notifications.id, ids));
 }
