@@ -1,0 +1,46 @@
+export const shell = {
+  tabs: {
+    Home: 'Home',
+    Bookings: 'Bookings',
+    Family: 'Family',
+    Dashboard: 'Dashboard',
+    Diary: 'Diary',
+    Jobs: 'Jobs',
+    Cash: 'Cash',
+    More: 'More',
+  },
+  signIn: {
+    headline: 'Picked up where you are',
+    lessons: 'Lessons with certified instructors',
+    rides: 'A taxi now, live on the map',
+    family: 'Family can follow along',
+    cash: 'You pay in cash',
+    action: 'Sign in',
+    failed: 'Sign-in did not finish. Try again.',
+  },
+  profile: {
+    title: 'About you',
+    intro:
+      'Your driver or instructor sees your name, and can call you while you have a booking together.',
+    name: 'Name',
+    phone: 'Phone number',
+    otherAccount: 'Use another account',
+  },
+  more: {
+    switchTo: {
+      customer: 'Switch to booking',
+      driver: 'Switch to driving',
+      instructor: 'Switch to teaching',
+    },
+    pickups: 'Pickup preferences',
+    apply: 'Drive or teach with us',
+    standing: 'My verification',
+    weeklyHours: 'Weekly hours',
+    terms: 'Prices and terms',
+    serviceArea: 'Service area',
+    calendarFeed: 'Calendar feed',
+    operator: 'Operator',
+    settings: 'Settings',
+    gallery: 'Components',
+  },
+};

@@ -1,0 +1,17 @@
+export { common } from './common';
+export { shell } from './shell';
+export { map } from './map';
+export { places } from './places';
+export { ride } from './ride';
+export { tracking } from './tracking';
+export { job } from './job';
+export { diary } from './diary';
+export { booking } from './booking';
+export { trips } from './trips';
+export { onboarding } from './onboarding';
+export { operator } from './operator';
+export { inbox } from './inbox';
+export { location } from './location';
+export { family } from './family';
+export { settings } from './settings';
+export { cash } from './cash';
