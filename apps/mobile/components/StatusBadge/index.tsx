@@ -1,0 +1,20 @@
+import type { TripStatus } from '@dlt/domain/contract/trips';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/Badge';
+import type { Signal } from '@/constants/theme';
+
+const SIGNALS: Partial<Record<TripStatus, Signal>> = {
+  requested: 'warning',
+  searching: 'warning',
+  confirmed: 'success',
+  completed: 'neutral',
+  cancelled: 'danger',
+  declined: 'danger',
+  no_driver: 'danger',
+};
+
+export function StatusBadge({ status }: { status: TripStatus }): ReactNode {
+  const { t } = useTranslation();
+  return <Badge label={t(`common.status.${status}`)} signal={SIGNALS[status] ?? 'accent'} />;
+}

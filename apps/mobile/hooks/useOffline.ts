@@ -1,0 +1,4 @@
+import { serverReachable } from '@/config/http';
+import { useObservable } from './useObservable';
+
+export const useOffline = (): boolean => !useObservable(serverReachable);
