@@ -1,0 +1,54 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Banners } from '@/components/Banner';
+import { watchConnection } from '@/config/connection';
+import { loadSession, session } from '@/config/session';
+import { fontFiles } from '@/constants/fontFiles';
+import { useObservable } from '@/hooks/useObservable';
+import { AccountStore } from '@/store/AccountStore';
+import { SignInScreen } from './screens/account/SignInScreen';
+import { SignedIn } from './SignedIn';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** A locked phone's vault cannot be read, so each return to the foreground tries again. */
+function restoreSession(): () => void {
+  const restore = (): void => void loadSession().catch(() => {});
+  const appState = AppState.addEventListener('change', restore);
+  restore();
+  return () => appState.remove();
+}
+
+export function App(): ReactNode {
+  const [fontsLoaded, fontsFailed] = useFonts(fontFiles);
+  const current = useObservable(session);
+  const ready = (fontsLoaded || fontsFailed !== null) && current !== undefined;
+
+  useEffect(() => restoreSession(), []);
+  useEffect(() => watchConnection(), []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar style="dark" />
+        {current ? (
+          <AccountStore key={current.token} accountId={current.accountId}>
+            <SignedIn />
+          </AccountStore>
+        ) : (
+          <SignInScreen />
+        )}
+        <Banners />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

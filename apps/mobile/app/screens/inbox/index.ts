@@ -1,0 +1,5 @@
+import { InboxScreen } from './InboxScreen';
+
+export const inboxScreens = {
+  Inbox: { screen: InboxScreen, linking: 'inbox' },
+};

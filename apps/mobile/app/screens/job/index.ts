@@ -1,0 +1,5 @@
+import { JobScreen } from './JobScreen';
+
+export const jobScreens = {
+  Job: { screen: JobScreen, linking: 'job/:tripId' },
+};

@@ -1,0 +1,7 @@
+import { BookLessonScreen } from './BookLessonScreen';
+import { InstructorsScreen } from './InstructorsScreen';
+
+export const lessonScreens = {
+  Instructors: { screen: InstructorsScreen, linking: 'instructors' },
+  BookLesson: { screen: BookLessonScreen, linking: 'instructors/:instructorId/book' },
+};

@@ -1,0 +1,5 @@
+import { OperatorScreen } from './OperatorScreen';
+
+export const operatorScreens = {
+  Operator: { screen: OperatorScreen, linking: 'operator' },
+};

@@ -1,0 +1,5 @@
+import { PickupsScreen } from './PickupsScreen';
+
+export const pickupsScreens = {
+  Pickups: { screen: PickupsScreen, linking: 'pickups' },
+};
