@@ -43,7 +43,7 @@ CREATE TABLE "diary_exceptions" (
 	"instructor_id" uuid NOT NULL,
 	"starts_at" timestamp (3) with time zone NOT NULL,
 	"ends_at" timestamp (3) with time zone NOT NULL,
-	"sequence" bigint NOT NULL,
+	"sequence" integer NOT NULL,
 	"kind" text NOT NULL,
 	"title" text
 );

@@ -1,6 +1,6 @@
 import type { Exception, WeeklyWindow } from '@dlt/domain/openTime';
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { ofUser } from './accounts';
 import { instant, ownId, place } from './columns';
 import { ofProvider } from './providers';
@@ -29,7 +29,7 @@ export const diaryExceptions = pgTable(
   {
     ...diarySpan(),
     /** Where two overlap, the later one wins. */
-    sequence: bigint({ mode: 'number' }).notNull(),
+    sequence: integer().notNull(),
     kind: text().$type<Exception['kind']>().notNull(),
     title: text(),
   },

@@ -1,0 +1,29 @@
+import { dateAt } from '@dlt/domain/calendar';
+import { leaveReminderTime } from '@dlt/domain/travel';
+import { leaveReminders } from '../../db/schema/availability';
+import { formatsOf } from '../../region/formats';
+import type { Tx } from '../../runtime/context';
+import { deadline } from '../../runtime/deadlines';
+import { notify } from '../notifications/notify';
+import { saveLeaveReminders, selectLesson } from './commitmentQueries';
+import { timeToLeave } from './notices';
+import { planDays } from './run';
+
+/** Times the reminders of a whole day, since one change alters the drive to the lesson after it. */
+export async function setLeaveReminders(tx: Tx, instructorId: string, day: Date): Promise<void> {
+  const run = await planDays(tx, instructorId, dateAt(day, tx.region.timeZone));
+  await saveLeaveReminders(
+    tx.db,
+    run
+      .filter(({ lesson }) => lesson?.status === 'confirmed' && lesson.startsAt > tx.clock.now())
+      .map((stop) => ({ tripId: stop.id, remindAt: leaveReminderTime(stop) })),
+  );
+}
+
+export const remindToLeave = deadline(leaveReminders, 'remindAt', async (tx, { tripId }) => {
+  const lesson = await selectLesson(tx.db, tripId);
+  if (lesson?.status !== 'confirmed' || !lesson.providerId) return;
+  const run = await planDays(tx, lesson.providerId, dateAt(lesson.startsAt, tx.region.timeZone));
+  const stop = run.find(({ id }) => id === tripId);
+  await notify(tx, lesson.providerId, timeToLeave(lesson, stop?.leaveBy, formatsOf(tx.region)));
+});

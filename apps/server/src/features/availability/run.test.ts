@@ -1,0 +1,72 @@
+import { expect } from 'vitest';
+import { at, book, during, openInstructor, setStatus, TUESDAY } from '../../../test/diaries';
+import { test } from '../../../test/town';
+
+async function remindersOf({ api }) {
+  const { items } = await api.listNotifications();
+  return items.filter(({ type }) => type === 'leave_reminder').reverse();
+}
+
+test('the run gives each stop the drive from the last known place', async ({ town }) => {
+  const [south, centre, north] = [town.place(-3.3, 0), town.place(0, 0), town.place(3.3, 0)];
+  const instructor = await openInstructor(town, { serviceArea: { ...centre, radiusKm: 9 } });
+  await book(town, instructor, '13:00', { pickup: north });
+  await book(town, instructor, '09:00', { pickup: north, dropOff: south });
+  await instructor.api.addPrivateEntry({ body: { ...during('11:00', '12:00'), title: 'Calls' } });
+
+  expect((await instructor.api.getRun()).items).toEqual([]);
+  expect((await instructor.api.getRun({ query: { date: TUESDAY } })).items).toMatchObject([
+    { start: at('09:00'), travelMin: 10, leaveBy: at('08:50'), lesson: { side: 'provider' } },
+    { title: 'Calls', travelMin: null, leaveBy: null, lesson: null },
+    { start: at('13:00'), travelMin: 19, leaveBy: at('12:41'), place: north },
+  ]);
+});
+
+test("one request gives the week, and other weeks' requests too", async ({ town }) => {
+  const instructor = await openInstructor(town);
+  await instructor.api.addSlot({ body: during('09:00', '10:00', '2027-02-02') });
+  await instructor.api.addDaysOff({ body: { from: '2027-01-16', to: '2027-01-20' } });
+  await setStatus(instructor, await book(town, instructor, '09:00'), 'confirmed');
+  const later = await book(town, instructor, '09:00', { start: at('09:00', '2027-02-02') });
+
+  expect(await instructor.api.getDiary({ query: { date: '2027-01-17' } })).toMatchObject({
+    monday: '2027-01-11',
+    open: [during('10:00', '17:00')],
+    stops: [{ ...during('09:00', '10:00'), lesson: { status: 'confirmed' } }],
+    daysOff: [{ from: '2027-01-16', to: '2027-01-20' }],
+    requests: [{ id: later.id, expiresAt: '2027-01-11T18:00:00.000Z' }],
+  });
+});
+
+test('the reminder to leave follows the lesson before, and comes once', async ({ town }) => {
+  const instructor = await openInstructor(town);
+  const second = await book(town, instructor, '13:00', { pickup: town.place(3.3, 0) });
+  await setStatus(instructor, second, 'confirmed');
+  const first = await book(town, instructor, '10:00', { pickup: town.place(-3.3, 0) });
+  await setStatus(instructor, first, 'confirmed');
+
+  await town.advanceTo(at('12:35'));
+  await instructor.api.addPrivateEntry({ body: { ...during('15:00', '16:00'), title: 'Test' } });
+  await town.advanceTo(at('13:00'));
+
+  expect(await remindersOf(instructor)).toMatchObject([
+    { tripId: first.id, sentAt: at('09:30'), title: 'Time to set off' },
+    { tripId: second.id, sentAt: at('12:31'), title: 'Leave by 12:41' },
+  ]);
+});
+
+test('nobody is reminded of a lesson that is cancelled or already under way', async ({ town }) => {
+  const instructor = await openInstructor(town);
+  const [early, dropped] = [
+    await book(town, instructor, '09:00'),
+    await book(town, instructor, '10:00'),
+  ];
+  await setStatus(instructor, early, 'confirmed');
+  await setStatus(instructor, dropped, 'confirmed');
+  await setStatus(instructor, dropped, 'cancelled', { reason: 'Puncture' });
+  await town.advanceTo(at('08:15'));
+  await setStatus(instructor, early, 'en_route');
+  await town.advanceTo(at('10:00'));
+
+  expect(await remindersOf(instructor)).toEqual([]);
+});

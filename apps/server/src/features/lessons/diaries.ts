@@ -1,0 +1,71 @@
+import { instantAt } from '@dlt/domain/calendar';
+import { isWithin, type Point } from '@dlt/domain/geo';
+import { MINUTES_PER_DAY } from '@dlt/domain/openTime';
+import { join, type Span } from '@dlt/domain/spans';
+import type { Diary } from '@dlt/domain/starts';
+import { HOUR, MINUTE } from '@dlt/domain/time';
+import { covers, travelMinutes } from '@dlt/domain/travel';
+import { onlyRow } from '../../db/rows';
+import type { TripRow } from '../../db/schema/trips';
+import { found } from '../../http/refusal';
+import type { Context } from '../../runtime/context';
+import { spanOfRow } from '../availability/rowSpans';
+import { todayIn } from '../providers/standing';
+import { selectDiaryTime, type DiaryTime, type DiaryWindow } from './diaryQueries';
+import { selectInstructors, type InstructorRow, type Terms } from './instructorQueries';
+
+/** Whom a diary is read for. */
+export interface Learner {
+  lessons: TripRow[];
+  /** The one of those lessons that is being changed, whose time counts as open. */
+  changing?: TripRow;
+}
+
+export async function listedInstructor(ctx: Context, id: string): Promise<InstructorRow> {
+  const [instructor] = await selectInstructors(ctx.db, todayIn(ctx), [id]);
+  return found(instructor);
+}
+
+/** Without a service area it is the region. */
+export function serves({ region }: Context, { serviceArea }: Terms, point: Point | null): boolean {
+  return !point || (isWithin(point, region.bounds) && covers(serviceArea, point));
+}
+
+export function windowOn({ region, settings }: Context, terms: Terms, window: Span): DiaryWindow {
+  const { south, west, north, east } = region.bounds;
+  const acrossRegion = travelMinutes(
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+    settings,
+  );
+  return { instructorId: terms.userId, window, margin: (acrossRegion + terms.breakMin) * MINUTE };
+}
+
+export function diaryOf(
+  { clock, region, settings }: Context,
+  { breakMin, noticeHours, validThrough }: Terms,
+  { open, commitments }: DiaryTime,
+  { lessons, changing }: Learner,
+): Diary {
+  const stays = ({ id }: { id: string }): boolean => id !== changing?.id;
+  return {
+    open: join(changing ? [...open, spanOfRow(changing)] : open),
+    commitments: commitments.filter(stays),
+    learnerBusy: lessons.filter(stays).map(spanOfRow),
+    earliestStart: clock.now().getTime() + noticeHours * HOUR,
+    certifiedUntil: instantAt(validThrough, MINUTES_PER_DAY, region.timeZone).getTime(),
+    breakMin,
+    roads: settings,
+  };
+}
+
+/** As much of a diary as it takes to judge the starts within `window`. */
+export async function readDiary(
+  ctx: Context,
+  terms: Terms,
+  window: Span,
+  learner: Learner,
+): Promise<Diary> {
+  const time = onlyRow(await selectDiaryTime(ctx.db, [windowOn(ctx, terms, window)]));
+  return diaryOf(ctx, terms, time, learner);
+}

@@ -1,0 +1,99 @@
+import type { Span } from '@dlt/domain/spans';
+import { UNFINISHED } from '@dlt/domain/statuses';
+import type { Commitment } from '@dlt/domain/travel';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { onlyRow } from '../../db/rows';
+import { privateEntries as entries, slots } from '../../db/schema/availability';
+import { isOneOf } from '../../db/schema/columns';
+import { trips, type TripRow } from '../../db/schema/trips';
+import { isDiaryLesson, LONGEST_LESSON } from '../availability/commitmentQueries';
+
+export interface DiaryWindow {
+  instructorId: string;
+  window: Span;
+  /** How far outside the window a commitment can still bear on it. */
+  margin: number;
+}
+
+export interface DiaryTime {
+  open: Span[];
+  commitments: (Commitment & { id: string })[];
+  /** The start of the first open slot that lasts beyond the window. */
+  nextOpen: number | null;
+}
+
+export const epochMs = (instant: SQLWrapper): SQL<number> =>
+  sql`round(date_part('epoch', ${instant}) * 1000)`;
+
+const asJsonRows = (query: SQL): SQL => sql`(select coalesce(json_agg(r), '[]') from (${query}) r)`;
+
+/** Reads a window of each of many diaries in one statement, and answers in the order asked. */
+export async function selectDiaryTime(db: Db, windows: DiaryWindow[]): Promise<DiaryTime[]> {
+  const asked = windows.map(({ instructorId, window, margin }, position) => ({
+    position,
+    id: instructorId,
+    since: new Date(window.start),
+    until: new Date(window.end),
+    wide_since: new Date(window.start - margin - LONGEST_LESSON),
+    wide_until: new Date(window.end + margin + LONGEST_LESSON),
+  }));
+  const openSlots = sql`${slots} where ${slots.instructorId} = asked.id and not ${slots.booked}`;
+
+  const { rows } = await db.execute<Pick<DiaryTime, keyof DiaryTime>>(sql`
+    select
+      ${asJsonRows(sql`
+        select ${epochMs(slots.startsAt)} as start, ${epochMs(slots.endsAt)} as "end"
+        from ${openSlots} and ${slots.endsAt} > asked.since and ${slots.startsAt} < asked.wide_until
+      `)} as open,
+      ${asJsonRows(sql`
+        select ${trips.id}, ${epochMs(trips.startsAt)} as start, ${epochMs(trips.endsAt)} as "end",
+          ${trips.pickup} as "from", coalesce(${trips.destination}, ${trips.pickup}) as "to"
+        from ${trips}
+        where ${trips.providerId} = asked.id and ${isDiaryLesson}
+          and ${trips.startsAt} between asked.wide_since and asked.wide_until
+        union all
+        select ${entries.id}, ${epochMs(entries.startsAt)}, ${epochMs(entries.endsAt)},
+          ${entries.place}, ${entries.place}
+        from ${entries}
+        where ${entries.instructorId} = asked.id
+          and ${entries.endsAt} > asked.wide_since and ${entries.startsAt} < asked.wide_until
+      `)} as commitments,
+      (
+        select ${epochMs(slots.startsAt)}
+        from ${openSlots} and ${slots.endsAt} > asked.until
+        order by ${slots.endsAt} limit 1
+      ) as "nextOpen"
+    from json_to_recordset(${JSON.stringify(asked)}::text::json) as asked(
+      position int, id uuid,
+      since timestamptz, until timestamptz, wide_since timestamptz, wide_until timestamptz
+    )
+    order by asked.position
+  `);
+  return rows;
+}
+
+export async function selectUnfinishedLessons(db: Db, customerId: string): Promise<TripRow[]> {
+  return db
+    .select()
+    .from(trips)
+    .where(
+      and(
+        eq(trips.customerId, customerId),
+        isOneOf(trips.status, UNFINISHED),
+        eq(trips.kind, 'lesson'),
+      ),
+    );
+}
+
+export async function insertLesson(
+  db: Db,
+  lesson: Omit<typeof trips.$inferInsert, 'kind'>,
+): Promise<TripRow> {
+  return onlyRow(
+    await db
+      .insert(trips)
+      .values({ ...lesson, kind: 'lesson' })
+      .returning(),
+  );
+}
