@@ -1,5 +1,52 @@
-import type { ReactNode } from 'react';
+import type { Notification } from '@dlt/domain/contract/notifications';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { announce } from '@/components/Banner';
+import { isInForeground } from '@/device/foreground';
+import { haptics } from '@/device/haptics';
+import { callsForAttention, gateway, receiveInbox } from '@/device/notifications/gateway';
+import { tray } from '@/device/notifications/tray';
+import { useMe } from '@/hooks/useAccount';
+import { useOpenNotification } from '@/hooks/useOpenNotification';
+import { useAppDispatch } from '@/store';
+import { api, type Tag } from '@/store/api';
+import { useLiveInboxQuery, useMarkReadMutation } from '@/store/inbox';
+import { isSetback } from '../screens/inbox/appearance';
+import { ScheduledAlerts } from './ScheduledAlerts';
 
+const ABOUT_A_TRIP: Tag[] = ['Inbox', 'Trips', 'Diary', 'Cash', 'Family'];
+// A change of standing can cancel trips too.
+const ABOUT_THE_ACCOUNT: Tag[] = [...ABOUT_A_TRIP, 'Me', 'Provider', 'Operator'];
+
+/** Waits on the inbox, shows what arrives as a banner, and refreshes the data that it concerns. */
 export function InboxWatcher(): ReactNode {
-  return null;
+  const { id: userId } = useMe();
+  const dispatch = useAppDispatch();
+  const { data: firstPage } = useLiveInboxQuery({ query: {} });
+  const [markRead] = useMarkReadMutation();
+  const open = useOpenNotification();
+
+  const onReceive = useEffectEvent((notification: Notification) => {
+    const { id, type, tripId, title, body } = notification;
+    dispatch(api.util.invalidateTags(tripId ? ABOUT_A_TRIP : ABOUT_THE_ACCOUNT));
+    if (!isInForeground() || !callsForAttention(notification)) return;
+    // An offer shows itself, in a sheet.
+    if (type === 'ride_offer') return void markRead({ body: { ids: [id] } });
+
+    const signal = isSetback(notification) ? 'warning' : 'success';
+    announce({ title, message: body, signal, onPress: () => open(notification) });
+    haptics.attention();
+  });
+
+  useEffect(() => {
+    void gateway.register(userId);
+    return gateway.onReceive((notification) => onReceive(notification));
+  }, [userId]);
+
+  useEffect(() => {
+    if (firstPage) void receiveInbox(firstPage);
+  }, [firstPage]);
+
+  useEffect(() => tray.onTap(open), [open]);
+
+  return <ScheduledAlerts />;
 }
