@@ -1,11 +1,13 @@
 import { DAY, latest } from './time';
 
-export const INVITATION_DAYS = 7;
-export const INVITATION_LIFETIME = INVITATION_DAYS * DAY;
+export const INVITATION_LIFETIME = 7 * DAY;
 export const INVITATION_CODE_LENGTH = 6;
 
 const TRIES_PER_ACCOUNT = 5;
 const TRIES_IN_ALL = 25;
+
+/** People pass a code on as `123 456` or `123-456` too. */
+export const readCode = (typed: string): string => typed.replace(/\D/g, '');
 
 export function codeTriesLeft(wrong: { byThisAccount: number; inAll: number }): number {
   return Math.max(0, Math.min(TRIES_PER_ACCOUNT - wrong.byThisAccount, TRIES_IN_ALL - wrong.inAll));

@@ -1,5 +1,5 @@
 import { UNFINISHED } from '@dlt/domain/statuses';
-import { and, eq, inArray, like, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, like, or } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { accounts, replays, users } from '../../db/schema/accounts';
 import { isOneOf } from '../../db/schema/columns';
@@ -7,21 +7,14 @@ import { familyLinks } from '../../db/schema/family';
 import { notifications } from '../../db/schema/notifications';
 import { ratings, trips, type TripRow } from '../../db/schema/trips';
 import { notFound } from '../../http/refusal';
+import { involving, lockTrips } from '../trips/queries';
 import type { UserRow } from './queries';
-
-export const involving = (userId: string): SQL | undefined =>
-  or(eq(trips.customerId, userId), eq(trips.providerId, userId));
 
 const tripIdsOf = (db: Db, userId: string) =>
   db.select({ id: trips.id }).from(trips).where(involving(userId));
 
-export async function lockUnfinishedTrips(db: Db, userId: string): Promise<TripRow[]> {
-  return db
-    .select()
-    .from(trips)
-    .where(and(involving(userId), isOneOf(trips.status, UNFINISHED)))
-    .orderBy(trips.id)
-    .for('no key update');
+export function lockUnfinishedTrips(db: Db, userId: string): Promise<TripRow[]> {
+  return lockTrips(db, and(involving(userId), isOneOf(trips.status, UNFINISHED)));
 }
 
 /** Stronger than `lockUser`: it also holds back every new row that would name this person. */

@@ -22,7 +22,7 @@ import {
 } from '../../db/schema/providers';
 import { positions } from '../../db/schema/tracking';
 import { trips, type TripRow } from '../../db/schema/trips';
-import { involving } from './deletionQueries';
+import { involving } from '../trips/queries';
 
 /** Each section of the download, as the column that says whose row it is. */
 const SECTIONS: Record<string, PgColumn> = {

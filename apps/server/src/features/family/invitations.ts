@@ -1,5 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { codeTriesLeft, INVITATION_CODE_LENGTH, INVITATION_LIFETIME } from '@dlt/domain/family';
+import {
+  codeTriesLeft,
+  INVITATION_CODE_LENGTH,
+  INVITATION_LIFETIME,
+  readCode,
+} from '@dlt/domain/family';
 import { plus } from '@dlt/domain/time';
 import { explaining } from '../../db/constraints';
 import { lockUser } from '../../db/locks';
@@ -91,7 +96,7 @@ export async function accept(
       inAll: link.wrongTries,
     });
     if (triesLeft === 0) throw outOfTries();
-    if (typedCode.replace(/\D/g, '') === link.code) return admitViewer(tx, actor, id);
+    if (readCode(typedCode) === link.code) return admitViewer(tx, actor, id);
 
     await countWrongTry(tx.db, link, actor.id);
     // Returned, because throwing it here would roll the count back.

@@ -1,0 +1,23 @@
+import { api } from './api';
+import { read, readLive, write } from './endpoints';
+
+const LOCATION_WAIT_SECONDS = 5;
+
+export const {
+  useListFamilyLinksQuery,
+  useInviteFamilyMutation,
+  useAcceptInvitationMutation,
+  useSetSharingMutation,
+  useEndFamilyLinkMutation,
+  useGetFamilyLocationQuery,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    // A link shared for one trip pauses when that trip ends.
+    listFamilyLinks: read(build, 'listFamilyLinks', ['Family', 'Trips']),
+    inviteFamily: write(build, 'inviteFamily', ['Family']),
+    acceptInvitation: write(build, 'acceptInvitation', ['Family']),
+    setSharing: write(build, 'setSharing', ['Family']),
+    endFamilyLink: write(build, 'endFamilyLink', ['Family']),
+    getFamilyLocation: readLive(build, 'getFamilyLocation', LOCATION_WAIT_SECONDS),
+  }),
+});
