@@ -20,10 +20,10 @@ const SILENT_MINUTES = OFFLINE_AFTER_SILENCE / MINUTE;
 
 export const setOfflineNotice: Notice = {
   type: 'set_offline',
-  title: { en: 'You are now offline', es: 'Ahora estás desconectado' },
+  title: { en: 'You are now offline', es: 'Ahora estás inactivo' },
   body: {
     en: `Your phone sent no position for ${SILENT_MINUTES} minutes. Go online again to get offers.`,
-    es: `Tu teléfono no ha enviado su posición en ${SILENT_MINUTES} minutos. Conéctate de nuevo para recibir ofertas.`,
+    es: `Tu teléfono no ha enviado su posición en ${SILENT_MINUTES} minutos. Actívate de nuevo para recibir ofertas.`,
   },
   link: '/dashboard',
 };
