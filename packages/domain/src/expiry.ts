@@ -11,16 +11,22 @@ export interface Expiry {
   expires: LocalDate;
 }
 
-/** A provider's documents, the soonest to expire first. */
 export function expiriesOf(dates: ExpiryDates): Expiry[] {
   return DOCUMENTS.flatMap((document) => {
     const expires = dates[`${document}Expires`];
     return expires ? { document, expires } : [];
-  }).sort((a, b) => a.expires.localeCompare(b.expires));
+  });
+}
+
+export function soonestExpiry(dates: ExpiryDates): Expiry {
+  return expiriesOf(dates).reduce((soonest, next) =>
+    next.expires < soonest.expires ? next : soonest,
+  );
 }
 
 export function firstLapsed(dates: ExpiryDates, today: LocalDate): Expiry | undefined {
-  return expiriesOf(dates).find(({ expires }) => expires < today);
+  const soonest = soonestExpiry(dates);
+  return soonest.expires < today ? soonest : undefined;
 }
 
 /** A document that ends on this day or before it is due for renewal. */

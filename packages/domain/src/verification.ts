@@ -5,15 +5,17 @@ import {
   type CredentialField,
   type Decision,
 } from './contract/operator';
-import type {
-  Application,
-  ApplicationForm,
-  Credentials,
-  ProviderProfile,
+import {
+  PHOTOS,
+  type Application,
+  type ApplicationForm,
+  type Credentials,
+  type PhotoKind,
+  type ProviderKind,
+  type ProviderProfile,
+  type Standing,
 } from './contract/providers';
 import { renewalHorizon } from './expiry';
-
-export type Standing = Application['status'] | 'verified' | 'expiring' | 'lapsed';
 
 interface Reviewed {
   status: ProviderProfile['status'];
@@ -44,6 +46,9 @@ export function openDecisions({ status, application }: Reviewed): Decision[] {
 }
 
 export const needsReason = (decision: Decision): boolean => decision !== 'verified';
+
+export const photosFor = (kind: ProviderKind): PhotoKind[] =>
+  PHOTOS.filter((photo) => kind === 'instructor' || photo !== 'certificate');
 
 /** The part of a form that needs a review. The price is not in it: that is the instructor's own. */
 export function credentialsFrom(form: ApplicationForm, name: string): Credentials {

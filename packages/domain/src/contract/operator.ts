@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
-import { credentials, PHOTOS, providerProfile } from './providers';
-import { id, instant, listOf, note, paging, typedText } from './values';
+import { credentials, PHOTOS, providerProfile, STANDINGS } from './providers';
+import { id, instant, listOf, localDate, note, paging, typedText } from './values';
 import { vehicle } from './vehicles';
 
 export const DECISIONS = ['verified', 'rejected', 'withdrawn'] as const;
@@ -37,9 +37,9 @@ export const providerFile = providerProfile.omit({ serviceArea: true }).extend({
 });
 export type ProviderFile = z.input<typeof providerFile>;
 
-export const providerSummary = providerProfile
-  .pick({ userId: true, name: true, kind: true, status: true, validThrough: true })
-  .extend({ plate: z.string() });
+const providerSummary = providerProfile
+  .pick({ userId: true, name: true, kind: true })
+  .extend({ plate: z.string(), standing: z.enum(STANDINGS), validThrough: localDate });
 export type ProviderSummary = z.input<typeof providerSummary>;
 
 export const queuedApplication = providerSummary

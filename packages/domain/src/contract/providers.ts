@@ -7,7 +7,11 @@ import { CAR_CLASSES, CUSTOM_TYPES, TRANSMISSIONS, vehicle } from './vehicles';
 export const PROVIDER_KINDS = ['instructor', 'driver'] as const;
 export type ProviderKind = (typeof PROVIDER_KINDS)[number];
 
-export const PROVIDER_STATUSES = ['pending', 'verified', 'rejected'] as const;
+const PROVIDER_STATUSES = ['pending', 'verified', 'rejected'] as const;
+
+/** A status as people know it, which also tells of expiry and withdrawal. */
+export const STANDINGS = [...PROVIDER_STATUSES, 'withdrawn', 'expiring', 'lapsed'] as const;
+export type Standing = (typeof STANDINGS)[number];
 
 export const DOCUMENTS = ['licence', 'certificate', 'insurance'] as const;
 export type DocumentKind = (typeof DOCUMENTS)[number];
@@ -18,11 +22,13 @@ export type PhotoKind = (typeof PHOTOS)[number];
 /** The longest side of a stored photo, at which a document's small print is still legible. */
 export const PHOTO_SIDE_PX = 2000;
 
+export const MAX_SEATS = 16;
+
 const hourlyPrice = amount.positive();
 const serviceArea = point.extend({ radiusKm: z.number().positive().max(200) });
 export type ServiceArea = z.output<typeof serviceArea>;
 
-export const vehicleForm = z
+const vehicleForm = z
   .object({
     make: requiredText(40),
     model: requiredText(40),
@@ -30,14 +36,14 @@ export const vehicleForm = z
     plate: requiredText(20),
     carClass: z.enum(CAR_CLASSES),
     customType: z.enum(CUSTOM_TYPES).nullish(),
-    seats: z.int().min(1).max(16),
+    seats: z.int().min(1).max(MAX_SEATS),
   })
   .refine(({ carClass, customType }) => carClass !== 'custom' || customType, {
     ...problem('required'),
     path: ['customType'],
   });
 
-const driverApplication = z.object({
+export const driverApplication = z.object({
   kind: z.literal('driver'),
   licenceNo: requiredText(40),
   licenceExpires: localDate,
@@ -104,6 +110,7 @@ export const providerProfile = providerTerms.extend({
   hourlyPrice: hourlyPrice.nullable(),
   /** The last day on which every verified document is good. */
   validThrough: localDate.nullable(),
+  verifiedAt: instant.nullable(),
   /** Goes up each time that the provider sends something new. */
   version: z.int(),
   application: application.nullable(),

@@ -1,6 +1,6 @@
 import { endpoints } from '@dlt/domain/contract';
 import { found } from '../../http/refusal';
-import { route } from '../../http/route';
+import { route, uploadRoute } from '../../http/route';
 import type { Feature } from '../feature';
 import { apply } from './apply';
 import { expiryDeadline } from './expiry';
@@ -15,8 +15,8 @@ import { purgeUnusedUploads, storePhoto } from './uploads/service';
 
 export const providersFeature: Feature = {
   routes: [
-    route(endpoints.upload, async ({ ctx, actor, request }) =>
-      storePhoto(ctx, actor, await receivePhoto(request)),
+    uploadRoute(endpoints.upload, receivePhoto, ({ ctx, actor, body }) =>
+      storePhoto(ctx, actor, body),
     ),
     route(endpoints.getUpload, async ({ ctx, actor, params, reply }) => {
       const { jpeg, forCustomers } = found(await selectVisiblePhoto(ctx.db, actor, params.id));

@@ -8,6 +8,7 @@ import type {
 } from '@dlt/domain/contract/operator';
 import { id, localDate, type Page, type Paging } from '@dlt/domain/contract/values';
 import { renewalHorizon } from '@dlt/domain/expiry';
+import { standingOf } from '@dlt/domain/verification';
 import { and, desc, eq, getTableColumns, gt, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../../../db/database';
@@ -72,9 +73,18 @@ export async function selectProviders(
   const { userId, name, kind, status, validThrough } = providers;
   const dueForRenewal = and(eq(status, 'verified'), lte(validThrough, renewalHorizon(today)));
   const rows = await db
-    .select({ userId, name, kind, status, validThrough, plate: vehicles.plate })
+    .select({
+      userId,
+      name,
+      kind,
+      status,
+      validThrough,
+      plate: vehicles.plate,
+      application: { status: applications.status },
+    })
     .from(providers)
     .innerJoin(vehicles, eq(vehicles.providerId, userId))
+    .leftJoin(applications, eq(applications.providerId, userId))
     .where(
       and(
         show === 'expiring' ? dueForRenewal : undefined,
@@ -84,7 +94,8 @@ export async function selectProviders(
     )
     .orderBy(validThrough, userId)
     .limit(limit + 1);
-  return pageOf(rows, limit, (last) => `${last.validThrough}.${last.userId}`);
+  const summaries = rows.map((row) => ({ ...row, standing: standingOf(row, today) }));
+  return pageOf(summaries, limit, (last) => `${last.validThrough}.${last.userId}`);
 }
 
 export async function selectDecisions(

@@ -1,6 +1,7 @@
 import { HOUR } from '@dlt/domain/time';
 import { expect } from 'vitest';
 import { applicant, review } from '../../../../test/applications';
+import { inboxOf, lessonAt, move, seenBy } from '../../../../test/jobs';
 import { test } from '../../../../test/town';
 
 const fileOn = (operator, { id }) => operator.api.getProviderFile({ params: { userId: id } });
@@ -19,9 +20,7 @@ test('a rejection gives its reason, and the mended version shows what changed', 
     status: 'rejected',
     application: { reason: 'Wrong number' },
   });
-  expect((await person.api.listNotifications()).items).toMatchObject([
-    { body: 'Wrong number', link: '/standing' },
-  ]);
+  expect(await inboxOf(person)).toMatchObject([{ body: 'Wrong number', link: '/standing' }]);
 
   await person.send({ certificateNo: 'ADI 777' });
   expect(await fileOn(operator, person)).toMatchObject({
@@ -179,48 +178,38 @@ test('the log says who, when and why, and forgets those who delete their account
 test('a withdrawal cancels future lessons with notice, and lets the one under way finish', async ({
   town,
 }) => {
-  const [operator, learner, instructor] = [
-    await town.operator(),
-    await town.customer(),
-    await town.instructor({ online: true }),
-  ];
-  await instructor.api.addSlot({
-    body: { start: '2027-01-11T09:00:00Z', end: '2027-01-11T17:00:00Z' },
-  });
-  const book = (start) =>
-    learner.api.bookLesson({
-      body: { instructorId: instructor.id, start, durationMin: 60, pickup: town.place(0, 0) },
-    });
-  const move = ({ id }, status, more) =>
-    instructor.api.changeStatus({ params: { id }, body: { status, ...more } });
-  const [current, future] = [
-    await book('2027-01-11T09:00:00Z'),
-    await book('2027-01-11T14:00:00Z'),
-  ];
-  await move(future, 'confirmed');
-  await move(current, 'confirmed');
-  await town.advanceTo('2027-01-11T09:00:00Z');
-  await move(current, 'en_route');
+  const { instructor, lesson: current } = await lessonAt(town, 'arrived');
+  const { learner, lesson: future } = await lessonAt(town, 'confirmed', { instructor, inHours: 8 });
+  await instructor.api.changeTerms({ body: { online: true } });
 
-  expect(await review(operator, instructor, 'withdrawn', { reason: 'Struck off' })).toMatchObject({
-    status: 'rejected',
-    online: false,
-    application: { status: 'withdrawn' },
-  });
-  expect(await learner.api.getTrip({ params: future })).toMatchObject({
+  expect(
+    await review(await town.operator(), instructor, 'withdrawn', { reason: 'Struck off' }),
+  ).toMatchObject({ status: 'rejected', online: false, application: { status: 'withdrawn' } });
+  expect(await seenBy(learner, future)).toMatchObject({
     status: 'cancelled',
     endCause: 'verification_withdrawn',
     provider: { certifiedUntil: null },
   });
-  const [notice] = (await learner.api.listNotifications()).items;
+  const [notice] = await inboxOf(learner);
   expect(notice).toMatchObject({
     tripId: future.id,
     body: expect.not.stringContaining('Struck off'),
   });
 
-  await move(current, 'arrived');
-  await move(current, 'in_progress');
-  expect(await move(current, 'completed', { cashReceived: 40 })).toMatchObject({
-    status: 'completed',
-  });
+  await move(instructor, current, 'in_progress');
+  expect(await move(instructor, current, 'completed')).toMatchObject({ status: 'completed' });
+});
+
+test('verifying an earlier expiry cancels only the lessons that it leaves uncovered', async ({
+  town,
+}) => {
+  const [operator, instructor] = [await town.operator(), await applicant(town)];
+  await review(operator, instructor, 'verified');
+  const tuesday = await lessonAt(town, 'confirmed', { instructor, inHours: 40 });
+  const wednesday = await lessonAt(town, 'confirmed', { instructor, inHours: 50 });
+  await instructor.send({ insuranceExpires: '2027-01-12' });
+  await review(operator, instructor, 'verified');
+
+  expect(await seenBy(instructor, tuesday.lesson)).toMatchObject({ status: 'confirmed' });
+  expect(await seenBy(instructor, wednesday.lesson)).toMatchObject({ status: 'cancelled' });
 });

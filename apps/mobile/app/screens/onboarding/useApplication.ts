@@ -1,0 +1,114 @@
+import type { ApplicationForm, ProviderProfile } from '@dlt/domain/contract/providers';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { get, useWatch, type Path } from 'react-hook-form';
+import { useRegion } from '@/hooks/useAccount';
+import { useRemembered } from '@/hooks/useRemembered';
+import { useToday } from '@/hooks/useToday';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { useApplyMutation } from '@/store/verification';
+import { failureOf } from '@/utils/failure';
+import { FIELDS_BY_STEP, stepsFor, type Step } from './steps';
+import {
+  lastSent,
+  typedApplication,
+  type InApplication,
+  type TypedApplication,
+  type Unfinished,
+} from './typedApplication';
+
+interface Draft {
+  /** The values that it started from. It is out of date once the server holds others. */
+  basis: string;
+  values: Unfinished;
+  step: Step;
+}
+
+interface ApplicationInProgress extends InApplication {
+  steps: Step[];
+  step: Step;
+  sending: boolean;
+  open: (step: Step) => void;
+  /** Moves on if this step is in order, and from the last one sends the application. */
+  proceed: () => Promise<void>;
+  /** Undefined while there is no draft. */
+  discard?: () => void;
+}
+
+const BLANK: Unfinished = { kind: 'instructor', vehicle: { seats: 4 }, photos: {} };
+
+/** One form over several steps, kept as a draft at every change. */
+export function useApplication(
+  provider: ProviderProfile | undefined,
+  startAt: Step | undefined,
+  onSent: () => void,
+): ApplicationInProgress {
+  const { currency } = useRegion();
+  const [apply, { isLoading: sending }] = useApplyMutation();
+  const [stored, store] = useRemembered<Draft>('application');
+  const untouched = provider ? lastSent(provider, currency) : BLANK;
+  const basis = JSON.stringify(untouched);
+  const draft = stored?.basis === basis ? stored : undefined;
+
+  const form = useValidatedForm(typedApplication(currency, useToday()), draft?.values ?? untouched);
+  const { control, subscribe } = form;
+  const steps = stepsFor(useWatch({ control, name: 'kind' }));
+  const firstStep = provider ? 'check' : 'role';
+  const [step, setStep] = useState(
+    steps.find((each) => each === startAt) ?? draft?.step ?? firstStep,
+  );
+  // Whoever has seen the summary goes back to it after each change.
+  const [seenSummary, setSeenSummary] = useState(firstStep === 'check' || step === 'check');
+
+  const keepDraft = (at: Step): void =>
+    store({ basis, step: at, values: structuredClone(form.getValues()) });
+
+  const onChange = useEffectEvent((name: Path<TypedApplication>) => {
+    keepDraft(step);
+    if (form.getFieldState(name).invalid) void form.trigger(name);
+  });
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name, type }) => type === 'change' && onChange(name as Path<TypedApplication>),
+      }),
+    [subscribe],
+  );
+
+  function open(next: Step): void {
+    setStep(next);
+    if (next === 'check') setSeenSummary(true);
+    if (draft) keepDraft(next);
+  }
+
+  function openFirstFault(isFaulty: (field: string) => boolean): void {
+    open(steps.find((each) => FIELDS_BY_STEP[each].some(isFaulty)) ?? step);
+  }
+
+  async function send(body: ApplicationForm): Promise<void> {
+    const { error } = await apply({ body });
+    if (error) {
+      openFirstFault((field) => failureOf(error).field?.startsWith(field) ?? false);
+      return form.showFailure(error);
+    }
+    store(undefined);
+    onSent();
+  }
+
+  async function proceed(): Promise<void> {
+    const next = steps[steps.indexOf(step) + 1];
+    if (!next)
+      return form.handleSubmit(send, (errors) => openFirstFault((field) => get(errors, field)))();
+    const inOrder = await form.trigger(FIELDS_BY_STEP[step], { shouldFocus: true });
+    if (inOrder) open(seenSummary ? 'check' : next);
+  }
+
+  function discard(): void {
+    form.reset(untouched);
+    store(undefined);
+    setStep(firstStep);
+    setSeenSummary(firstStep === 'check');
+  }
+
+  return { control, steps, step, sending, open, proceed, discard: draft && discard };
+}
