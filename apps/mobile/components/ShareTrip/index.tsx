@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Loaded } from '@/components/Loaded';
+import { LocationHelp } from '@/components/LocationHelp';
 import { SharingSwitch } from '@/components/SharingSwitch';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
@@ -47,6 +48,7 @@ export function ShareTrip({
               {links.map((link) => (
                 <SharingSwitch key={link.id} link={link} tripId={tripId} />
               ))}
+              {links.some((link) => link.sharing) && <LocationHelp purpose="sharing" />}
             </>
           )}
         </Loaded>

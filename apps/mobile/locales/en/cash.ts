@@ -1,1 +1,16 @@
-export const cash = {};
+export const cash = {
+  earlierWeek: 'Previous week',
+  laterWeek: 'Next week',
+  due: 'Due',
+  received: 'Received',
+  short: 'Short',
+  receivedOfDue: '{{received}} of {{due}}',
+  quietWeek: 'No completed trips in this week.',
+  unsettled: 'Still to settle',
+  allSettled: 'Nobody owes you anything.',
+  deletedCustomer: 'Deleted account',
+  markPaid: 'Mark paid',
+  record: 'Record cash',
+  recordTitle: 'All the cash for this trip',
+  export: 'Export all as CSV',
+};

@@ -1,6 +1,6 @@
 export const settings = {
   copied: 'Copied',
-  notCopied: 'That could not be copied. Select the text instead.',
+  notCopied: 'That could not be copied.',
   notifications: {
     title: 'Notifications',
     note: 'What you switch off raises no alert, but still reaches your inbox.',
@@ -19,9 +19,15 @@ export const settings = {
     title: 'Permissions',
     location: 'Location',
     notifications: 'Notifications',
-    granted: 'Allowed',
-    denied: 'Not allowed',
-    undetermined: 'Not asked yet',
+    access: {
+      granted: 'Allowed',
+      always: 'Allowed',
+      whileInUse: 'Allowed while using the app',
+      approximate: 'Approximate only',
+      switchedOff: 'Switched off on this phone',
+      denied: 'Not allowed',
+      unasked: 'Tap to allow',
+    },
   },
   account: {
     title: 'Account',
@@ -42,11 +48,13 @@ export const settings = {
     effects:
       'Your profile, photos, documents, saved places and family links are erased. Future lessons are cancelled. Past trips keep only their date, class, amount and stars.',
     prompt: 'Type {{word}} to confirm',
+    done: 'Your account has been deleted.',
   },
   privacy: {
     title: 'Your data',
     intro:
       'The firm that runs this service keeps your data on its own server. The app has no adverts or analytics, and holds no card details.',
+    summary: 'What is collected, who sees it and for how long',
     seenBy: 'Who sees it',
     keptFor: 'For how long',
     profile: {

@@ -1,3 +1,18 @@
 import type * as en from '../en';
 
-export const cash: typeof en.cash = {};
+export const cash: typeof en.cash = {
+  earlierWeek: 'Semana anterior',
+  laterWeek: 'Semana siguiente',
+  due: 'A cobrar',
+  received: 'Recibido',
+  short: 'Falta',
+  receivedOfDue: '{{received}} de {{due}}',
+  quietWeek: 'No hay viajes terminados en esta semana.',
+  unsettled: 'Por saldar',
+  allSettled: 'Nadie te debe nada.',
+  deletedCustomer: 'Cuenta eliminada',
+  markPaid: 'Marcar como pagado',
+  record: 'Anotar efectivo',
+  recordTitle: 'Todo el efectivo de este viaje',
+  export: 'Exportar todo en CSV',
+};

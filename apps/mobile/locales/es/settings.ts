@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const settings: typeof en.settings = {
   copied: 'Copiado',
-  notCopied: 'No se ha podido copiar. Selecciona el texto.',
+  notCopied: 'No se ha podido copiar.',
   notifications: {
     title: 'Notificaciones',
     note: 'Lo que desactives no te avisará, pero seguirá llegando a tu bandeja.',
@@ -22,9 +22,15 @@ export const settings: typeof en.settings = {
     title: 'Permisos',
     location: 'Ubicación',
     notifications: 'Notificaciones',
-    granted: 'Con permiso',
-    denied: 'Sin permiso',
-    undetermined: 'Aún sin pedir',
+    access: {
+      granted: 'Con permiso',
+      always: 'Con permiso',
+      whileInUse: 'Mientras usas la app',
+      approximate: 'Solo aproximada',
+      switchedOff: 'Desactivada en este teléfono',
+      denied: 'Sin permiso',
+      unasked: 'Toca para dar permiso',
+    },
   },
   account: {
     title: 'Cuenta',
@@ -45,11 +51,13 @@ export const settings: typeof en.settings = {
     effects:
       'Se borran tu perfil, fotos, documentos, lugares guardados y vínculos familiares. Las clases futuras se cancelan. De los viajes pasados solo quedan la fecha, la categoría, el importe y las estrellas.',
     prompt: 'Escribe {{word}} para confirmar',
+    done: 'Tu cuenta se ha eliminado.',
   },
   privacy: {
     title: 'Tus datos',
     intro:
       'La empresa que presta este servicio guarda tus datos en su propio servidor. La app no tiene anuncios ni analítica, y no guarda datos de tarjetas.',
+    summary: 'Qué se recoge, quién lo ve y durante cuánto tiempo',
     seenBy: 'Quién lo ve',
     keptFor: 'Cuánto tiempo',
     profile: {

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Empty } from '@/components/Empty';
 import { Column } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
+import { LocationHelp } from '@/components/LocationHelp';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { Heading } from '@/components/Text';
@@ -80,6 +81,7 @@ function Section({ side, links }: { side: FamilyLink['side']; links: FamilyLink[
   return (
     <Column>
       <Heading>{t(`family.sections.${side}`)}</Heading>
+      {side === 'owner' && <LocationHelp purpose="sharing" />}
       {cards}
     </Column>
   );

@@ -1,0 +1,82 @@
+import { addDays, dateAt, mondayOf } from '@dlt/domain/calendar';
+import { DAYS_IN_WEEK } from '@dlt/domain/cash';
+import type { CashWeek } from '@dlt/domain/contract/cash';
+import { MINUTE } from '@dlt/domain/time';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GlyphButton } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Column, Row, Rule } from '@/components/Layout';
+import { Loaded } from '@/components/Loaded';
+import { Heading, Text } from '@/components/Text';
+import { useRegion } from '@/hooks/useAccount';
+import { useFormats } from '@/hooks/useFormats';
+import { useNow } from '@/hooks/useNow';
+import { useGetCashWeekQuery } from '@/store/cash';
+import { CashChart } from './CashChart';
+
+const DAY_AND_MONTH = { day: 'numeric', month: 'short' } as const;
+
+export function WeekSummary(): ReactNode {
+  const { t } = useTranslation();
+  const { date } = useFormats();
+  const today = dateAt(useNow(MINUTE), useRegion().timeZone);
+  const [weeksBack, setWeeksBack] = useState(0);
+  const monday = addDays(mondayOf(today), -weeksBack * DAYS_IN_WEEK);
+  const week = useGetCashWeekQuery({ query: { week: monday } });
+
+  return (
+    <Column gap={8}>
+      <Row>
+        <GlyphButton
+          icon="chevron-back"
+          label={t('cash.earlierWeek')}
+          onPress={() => setWeeksBack(weeksBack + 1)}
+        />
+        <Heading centred grow size="body">
+          {date(monday, DAY_AND_MONTH)} – {date(addDays(monday, DAYS_IN_WEEK - 1))}
+        </Heading>
+        <GlyphButton
+          icon="chevron-forward"
+          label={t('cash.laterWeek')}
+          disabled={weeksBack === 0}
+          onPress={() => setWeeksBack(weeksBack - 1)}
+        />
+      </Row>
+      <Loaded query={week}>
+        {(cash) => (
+          <Card style={{ gap: 12 }}>
+            <CashChart week={cash} />
+            <Rule />
+            {cash.days.map((day) => day.trips > 0 && <DayLine key={day.date} day={day} />)}
+            {cash.trips === 0 && (
+              <Text centred size="small" tone="muted">
+                {t('cash.quietWeek')}
+              </Text>
+            )}
+          </Card>
+        )}
+      </Loaded>
+    </Column>
+  );
+}
+
+function DayLine({ day }: { day: CashWeek['days'][number] }): ReactNode {
+  const { t } = useTranslation();
+  const { date, money } = useFormats();
+  return (
+    <Row wrap style={{ rowGap: 2 }}>
+      <Text size="small" weight="medium" style={{ flexGrow: 1 }}>
+        {date(day.date, { weekday: 'short', day: 'numeric' })}
+      </Text>
+      {day.short > 0 && (
+        <Text size="small" tone="warning" weight="medium">
+          {t('trips.cash.short', { amount: money(day.short) })}
+        </Text>
+      )}
+      <Text size="small" tone="muted">
+        {t('cash.receivedOfDue', { received: money(day.received), due: money(day.due) })}
+      </Text>
+    </Row>
+  );
+}
