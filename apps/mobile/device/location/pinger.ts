@@ -57,19 +57,23 @@ async function askIfStalled(): Promise<void> {
   else pingProblem.set('no_fix');
 }
 
+function reset(): void {
+  clearInterval(watchdog);
+  watchdog = undefined;
+  pingedAt = updatedAt = -Infinity;
+}
+
 /** Pings at once, and goes on until stopped. */
 export function startPinging(): void {
-  clearInterval(watchdog);
+  reset();
   watchdog = setInterval(askIfStalled, PING_INTERVAL);
-  pingedAt = updatedAt = -Infinity;
   void askIfStalled();
   // Android starts updates only from the foreground. Without them the watchdog still pings there.
   if (isInForeground()) locator.startUpdates().catch(() => {});
 }
 
 export async function stopPinging(): Promise<void> {
-  clearInterval(watchdog);
-  watchdog = undefined;
+  reset();
   pingProblem.set(null);
   await locator.stopUpdates();
 }
