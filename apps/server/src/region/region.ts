@@ -1,15 +1,50 @@
-import type { RegionInfo } from '@dlt/domain/contract/places';
+import { hash } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { MAP_LAYERS } from '@dlt/domain/mapLayers';
+import { once } from 'es-toolkit';
+import type { RegionContent, RegionFacts } from './content';
+import { compileSurvey } from './gazetteer/compile';
+import { pinNamer, type PinNamer } from './gazetteer/pins';
+import { readRegionFile } from './regionFile';
+import { SAMPLE_FACTS } from './sample/plan';
+import { surveySampleTown } from './sample/town';
+import { placeFinder, type PlaceFinder } from './search/finder';
+import { tileCutter, type TileCutter } from './tiles';
 
-export type Region = RegionInfo;
+/** The town that a server runs. Each function builds its part on the first call, and keeps it. */
+export interface Region extends RegionFacts {
+  content: () => RegionContent;
+  version: () => string;
+  tiles: () => TileCutter;
+  places: () => PlaceFinder;
+  pins: () => PinNamer;
+}
 
-export async function sampleRegion(): Promise<Region> {
+function regionOf(facts: RegionFacts, content: () => RegionContent): Region {
   return {
-    name: 'Sample Town',
-    timeZone: 'Europe/London',
-    currency: 'GBP',
-    country: 'GB',
-    centre: { lat: 52.5, lon: -1 },
-    bounds: { south: 52.464, west: -1.059, north: 52.536, east: -0.941 },
-    attribution: 'Generated sample data',
+    ...facts,
+    content,
+    version: once(() => hash('sha256', JSON.stringify([MAP_LAYERS, content().map])).slice(0, 16)),
+    tiles: once(() => tileCutter(content().map)),
+    places: once(() => placeFinder(content().gazetteer, facts)),
+    pins: once(() => pinNamer(content().gazetteer, facts)),
   };
+}
+
+export const sampleRegion = once(async (): Promise<Region> => {
+  const content = once(() => compileSurvey(surveySampleTown(), SAMPLE_FACTS.name));
+  return regionOf(SAMPLE_FACTS, content);
+});
+
+export async function loadRegion(path: string): Promise<Region> {
+  const { facts, content } = await readRegionFile(path);
+  return regionOf(facts, () => content);
+}
+
+/** Builds every part ahead of its first use, letting requests through in between. */
+export async function warmRegion({ content, version, tiles, places, pins }: Region): Promise<void> {
+  for (const build of [content, version, tiles, places, pins]) {
+    await nextTurn();
+    build();
+  }
 }

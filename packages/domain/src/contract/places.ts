@@ -11,6 +11,8 @@ const regionInfo = z.object({
   bounds: z.object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() }),
   /** The credit that a map of this region must show. */
   attribution: z.string(),
+  /** Changes whenever the map does. */
+  version: z.string(),
 });
 export type RegionInfo = z.output<typeof regionInfo>;
 
@@ -33,6 +35,8 @@ export const placeEndpoints = {
     access: 'public',
     summary: "A vector tile of the region's map",
     params: z.object({ z: tileIndex.max(22), x: tileIndex, y: tileIndex }),
+    // With the region's version as `v`, a tile may be cached without asking again.
+    query: z.object({ v: z.string().max(64).optional() }),
     produces: 'application/vnd.mapbox-vector-tile',
   },
   searchPlaces: {
