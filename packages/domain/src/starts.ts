@@ -74,8 +74,9 @@ export function judgeStarts(diary: Diary, wish: Wish): (start: number) => Obstac
 /** The free starts within `window`, earliest first, worked out as they are asked for. */
 export function* freeStarts(diary: Diary, wish: Wish, window: Span): Generator<number, void> {
   const obstacleAt = judgeStarts(diary, wish);
-  for (const slot of clip(diary.open, window)) {
-    for (let start = nextQuarter(slot.start); start < slot.end; start += START_STEP) {
+  const fitting = diary.open.map((slot) => widen(slot, 0, 1 - wish.durationMin * MINUTE));
+  for (const span of clip(fitting, window)) {
+    for (let start = nextQuarter(span.start); start < span.end; start += START_STEP) {
       if (!obstacleAt(start)) yield start;
     }
   }

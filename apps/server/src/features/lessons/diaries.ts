@@ -4,7 +4,8 @@ import { MINUTES_PER_DAY } from '@dlt/domain/openTime';
 import { join, type Span } from '@dlt/domain/spans';
 import type { Diary } from '@dlt/domain/starts';
 import { HOUR, MINUTE } from '@dlt/domain/time';
-import { covers, travelMinutes } from '@dlt/domain/travel';
+import { covers, routeOf, travelMinutes } from '@dlt/domain/travel';
+import { LRUCache } from 'lru-cache';
 import { onlyRow } from '../../db/rows';
 import type { TripRow } from '../../db/schema/trips';
 import { found } from '../../http/refusal';
@@ -20,6 +21,15 @@ export interface Learner {
   /** The one of those lessons that is being changed, whose time counts as open. */
   changing?: TripRow;
 }
+
+// A list asks for hundreds of these, and the calendar is slow.
+const endsOfDays = new LRUCache<string, number>({
+  max: 5000,
+  memoMethod(dateAndZone) {
+    const [date = '', timeZone = ''] = dateAndZone.split(' ');
+    return instantAt(date, MINUTES_PER_DAY, timeZone).getTime();
+  },
+});
 
 export async function listedInstructor(ctx: Context, id: string): Promise<InstructorRow> {
   const [instructor] = await selectInstructors(ctx.db, todayIn(ctx), [id]);
@@ -50,10 +60,12 @@ export function diaryOf(
   const stays = ({ id }: { id: string }): boolean => id !== changing?.id;
   return {
     open: join(changing ? [...open, spanOfRow(changing)] : open),
-    commitments: commitments.filter(stays),
+    commitments: commitments
+      .filter(stays)
+      .map(({ start, end, pickup, dropOff }) => ({ start, end, ...routeOf(pickup, dropOff) })),
     learnerBusy: lessons.filter(stays).map(spanOfRow),
     earliestStart: clock.now().getTime() + noticeHours * HOUR,
-    certifiedUntil: instantAt(validThrough, MINUTES_PER_DAY, region.timeZone).getTime(),
+    certifiedUntil: endsOfDays.memo(`${validThrough} ${region.timeZone}`),
     breakMin,
     roads: settings,
   };

@@ -1,8 +1,9 @@
+import type { Point } from '@dlt/domain/geo';
 import type { Span } from '@dlt/domain/spans';
 import { UNFINISHED } from '@dlt/domain/statuses';
-import type { Commitment } from '@dlt/domain/travel';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import { jsonStatement } from '../../db/jsonStatement';
 import { onlyRow } from '../../db/rows';
 import { privateEntries as entries, slots } from '../../db/schema/availability';
 import { isOneOf } from '../../db/schema/columns';
@@ -18,7 +19,7 @@ export interface DiaryWindow {
 
 export interface DiaryTime {
   open: Span[];
-  commitments: (Commitment & { id: string })[];
+  commitments: (Span & { id: string; pickup: Point | null; dropOff: Point | null })[];
   /** The start of the first open slot that lasts beyond the window. */
   nextOpen: number | null;
 }
@@ -28,19 +29,11 @@ export const epochMs = (instant: SQLWrapper): SQL<number> =>
 
 const asJsonRows = (query: SQL): SQL => sql`(select coalesce(json_agg(r), '[]') from (${query}) r)`;
 
-/** Reads a window of each of many diaries in one statement, and answers in the order asked. */
-export async function selectDiaryTime(db: Db, windows: DiaryWindow[]): Promise<DiaryTime[]> {
-  const asked = windows.map(({ instructorId, window, margin }, position) => ({
-    position,
-    id: instructorId,
-    since: new Date(window.start),
-    until: new Date(window.end),
-    wide_since: new Date(window.start - margin - LONGEST_LESSON),
-    wide_until: new Date(window.end + margin + LONGEST_LESSON),
-  }));
-  const openSlots = sql`${slots} where ${slots.instructorId} = asked.id and not ${slots.booked}`;
+const openSlots = sql`${slots} where ${slots.instructorId} = asked.id and not ${slots.booked}`;
 
-  const { rows } = await db.execute<Pick<DiaryTime, keyof DiaryTime>>(sql`
+const readWindows = jsonStatement<object, DiaryTime>(
+  'diary_time',
+  (windows) => sql`
     select
       ${asJsonRows(sql`
         select ${epochMs(slots.startsAt)} as start, ${epochMs(slots.endsAt)} as "end"
@@ -48,13 +41,13 @@ export async function selectDiaryTime(db: Db, windows: DiaryWindow[]): Promise<D
       `)} as open,
       ${asJsonRows(sql`
         select ${trips.id}, ${epochMs(trips.startsAt)} as start, ${epochMs(trips.endsAt)} as "end",
-          ${trips.pickup} as "from", coalesce(${trips.destination}, ${trips.pickup}) as "to"
+          ${trips.pickup} as pickup, ${trips.destination} as "dropOff"
         from ${trips}
         where ${trips.providerId} = asked.id and ${isDiaryLesson}
           and ${trips.startsAt} between asked.wide_since and asked.wide_until
         union all
         select ${entries.id}, ${epochMs(entries.startsAt)}, ${epochMs(entries.endsAt)},
-          ${entries.place}, ${entries.place}
+          ${entries.place}, null
         from ${entries}
         where ${entries.instructorId} = asked.id
           and ${entries.endsAt} > asked.wide_since and ${entries.startsAt} < asked.wide_until
@@ -64,13 +57,26 @@ export async function selectDiaryTime(db: Db, windows: DiaryWindow[]): Promise<D
         from ${openSlots} and ${slots.endsAt} > asked.until
         order by ${slots.endsAt} limit 1
       ) as "nextOpen"
-    from json_to_recordset(${JSON.stringify(asked)}::text::json) as asked(
+    from json_to_recordset(${windows}) as asked(
       position int, id uuid,
       since timestamptz, until timestamptz, wide_since timestamptz, wide_until timestamptz
     )
-    order by asked.position
-  `);
-  return rows;
+    order by asked.position`,
+);
+
+/** Reads a window of each of many diaries in one statement, and answers in the order asked. */
+export function selectDiaryTime(db: Db, windows: DiaryWindow[]): Promise<DiaryTime[]> {
+  return readWindows(
+    db,
+    windows.map(({ instructorId, window, margin }, position) => ({
+      position,
+      id: instructorId,
+      since: new Date(window.start),
+      until: new Date(window.end),
+      wide_since: new Date(window.start - margin - LONGEST_LESSON),
+      wide_until: new Date(window.end + margin + LONGEST_LESSON),
+    })),
+  );
 }
 
 export async function selectUnfinishedLessons(db: Db, customerId: string): Promise<TripRow[]> {

@@ -2,6 +2,7 @@ import type { LocalDate } from '@dlt/domain/calendar';
 import type { Transmission, Vehicle } from '@dlt/domain/contract/vehicles';
 import { and, desc, eq, getTableColumns, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import { onlyRow } from '../../db/rows';
 import { slots } from '../../db/schema/availability';
 import { providers, vehicles, type ProviderRow } from '../../db/schema/providers';
 import { ratings, type RatingRow } from '../../db/schema/trips';
@@ -68,18 +69,21 @@ export async function selectCandidates(
       and ${slots.endsAt} >= ${slots.startsAt} + ${duration}
     order by ${slots.endsAt} limit 1`;
 
+  // The driver decodes one JSON value far faster than thousands of rows.
+  const candidates = sql<Candidate[]>`coalesce(json_agg(json_build_object(
+    'userId', ${providers.userId},
+    'breakMin', ${providers.breakMin},
+    'noticeHours', ${providers.noticeHours},
+    'validThrough', ${providers.validThrough},
+    'serviceArea', ${providers.serviceArea},
+    'hourlyPrice', ${providers.hourlyPrice},
+    'ratingSum', ${providers.ratingSum},
+    'ratingCount', ${providers.ratingCount},
+    'openFrom', (${openFrom})
+  )), '[]')`;
+
   const rows = await db
-    .select({
-      userId: providers.userId,
-      breakMin: providers.breakMin,
-      noticeHours: providers.noticeHours,
-      validThrough: providers.validThrough,
-      serviceArea: providers.serviceArea,
-      hourlyPrice: providers.hourlyPrice,
-      ratingSum: providers.ratingSum,
-      ratingCount: providers.ratingCount,
-      openFrom: sql<number | null>`(${openFrom})`,
-    })
+    .select({ candidates })
     .from(providers)
     .where(
       and(
@@ -90,7 +94,7 @@ export async function selectCandidates(
         maxPrice === undefined ? undefined : lte(providers.hourlyPrice, maxPrice),
       ),
     );
-  return rows as Candidate[];
+  return onlyRow(rows).candidates;
 }
 
 export async function selectRecentRatings(

@@ -7,7 +7,7 @@ import type { z } from 'zod';
 import type { Actor } from '../../http/gate';
 import { badCursor, pageOf } from '../../http/paging';
 import type { Context } from '../../runtime/context';
-import { photoUrlOf, providerCardOf, ratingAvgOf } from '../providers/card';
+import { photoUrlOf, providerCardOf } from '../providers/card';
 import { todayIn } from '../providers/standing';
 import { listedInstructor, serves } from './diaries';
 import { selectUnfinishedLessons } from './diaryQueries';
@@ -15,6 +15,7 @@ import {
   selectCandidates,
   selectInstructors,
   selectRecentRatings,
+  type Candidate,
   type CandidateFilter,
   type InstructorRow,
 } from './instructorQueries';
@@ -29,11 +30,13 @@ type InstructorPage = z.output<Endpoints['getInstructor']['reply']>;
 const [SHORTEST_LESSON_MIN] = LESSON_DURATIONS;
 const RECENT_RATINGS = 10;
 
+const stars = ({ ratingSum, ratingCount }: Candidate): number => ratingSum / (ratingCount || 1);
+
 const ORDERS: Record<Search['sort'], (a: Hunt, b: Hunt) => number> = {
   soonest: (a, b) => a.from - b.from,
   price: (a, b) => a.instructor.hourlyPrice - b.instructor.hourlyPrice,
   rating: ({ instructor: a }, { instructor: b }) =>
-    ratingAvgOf(b) - ratingAvgOf(a) || b.ratingCount - a.ratingCount,
+    stars(b) - stars(a) || b.ratingCount - a.ratingCount,
 };
 
 const byId = (a: Hunt, b: Hunt): number => (a.instructor.userId < b.instructor.userId ? -1 : 1);

@@ -5,7 +5,7 @@ import { diaryOf, windowOn, type Learner } from './diaries';
 import { selectDiaryTime } from './diaryQueries';
 import type { Candidate } from './instructorQueries';
 
-const FIRST_STRIDE = 3 * HOUR;
+const FIRST_STRIDE = HOUR;
 const STRIDE_GROWTH = 8;
 
 /** The hunt for one instructor's next free start. */
@@ -65,11 +65,18 @@ export async function huntNextStarts(
     const from = nextQuarter(instructor.openFrom ?? Infinity);
     return giveUpPast(goal.until, { instructor, from, settled: false, stride: FIRST_STRIDE });
   });
-  for (let lead = count; ; lead += count) {
+  let lead = count;
+  for (;;) {
     const ranked = rank(hunts);
     const first = ranked.slice(0, count);
     if (first.every(({ settled }) => settled)) return first;
-    const unsure = new Set(ranked.slice(0, lead).filter(({ settled }) => !settled));
+
+    // Newcomers at the front mean that the leaders keep falling back, so the next look is wider.
+    const hasNewcomers = first.some(({ settled, stride }) => !settled && stride === FIRST_STRIDE);
+    const unsure = new Set(
+      (hasNewcomers ? ranked.slice(0, lead) : first).filter(({ settled }) => !settled),
+    );
+    lead += count;
     hunts = [
       ...ranked.filter((hunt) => !unsure.has(hunt)),
       ...(await lookFurther(ctx, [...unsure], goal)),
