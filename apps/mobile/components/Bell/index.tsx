@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { colours, radii } from '@/constants/theme';
+import { colours, radii, textSizes } from '@/constants/theme';
 import { unreadCount } from '@/device/notifications/gateway';
 import { useObservable } from '@/hooks/useObservable';
 
@@ -25,7 +25,13 @@ export function Bell(): ReactNode {
       <Icon name="notifications-outline" />
       {count > 0 && (
         <View style={styles.count}>
-          <Text centred size="caption" weight="semibold" tone="inverse" numberOfLines={1}>
+          <Text
+            centred
+            weight="semibold"
+            tone="inverse"
+            allowFontScaling={false}
+            style={styles.digits}
+          >
             {unread}
           </Text>
         </View>
@@ -36,6 +42,8 @@ export function Bell(): ReactNode {
 
 const styles = StyleSheet.create({
   bell: { alignItems: 'center' },
+  // Enlarged, the count would hide its bell.
+  digits: { fontSize: textSizes.caption, lineHeight: 15 },
   count: {
     position: 'absolute',
     top: 3,

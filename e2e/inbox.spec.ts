@@ -1,0 +1,47 @@
+import { MINUTE } from '@dlt/domain/time';
+import { expect, test } from './support/fixtures';
+import { tap } from './support/gestures';
+
+async function bookLesson(town, learner, instructor, start) {
+  const { id } = await learner.api.bookLesson({
+    body: { instructorId: instructor.id, start, durationMin: 60, pickup: town.place(0, 0) },
+  });
+  const params = { id };
+  return { params, moveTo: (status) => instructor.api.changeStatus({ params, body: { status } }) };
+}
+
+test("a learner is told of each step as the instructor's phone comes closer", async ({
+  town,
+  phone,
+}) => {
+  const [learner, instructor] = [await town.customer(), await town.instructor()];
+  const { params, moveTo } = await bookLesson(town, learner, instructor, '2027-01-11T10:00:00Z');
+  await moveTo('confirmed');
+  const page = await phone(learner);
+  const banner = (text) => page.getByRole('alert').getByRole('button', { name: text });
+  await expect(page.getByRole('button', { name: 'Notifications, 1 unread' })).toBeVisible();
+
+  await town.advance(246 * MINUTE);
+  await expect(banner('They have not set off yet')).toBeVisible();
+
+  await moveTo('en_route');
+  const car = await phone(instructor, { at: town.place(1, 0) });
+  await expect.poll(() => learner.api.getProviderLocation({ params })).toMatchObject({ etaMin: 3 });
+  const { lat: latitude, lon: longitude } = town.place(0.85, 0);
+  await car.context().setGeolocation({ latitude, longitude, accuracy: 10 });
+
+  await banner('about 2 minutes away').click();
+  await expect(page).toHaveURL(new RegExp(`/tracking/${params.id}$`));
+
+  await tap(page, 'Back');
+  await tap(page, 'Notifications, 3 unread');
+  await expect(page.getByRole('button', { name: 'Unread' })).toContainText([
+    'on the way',
+    'running late',
+    'Lesson confirmed',
+  ]);
+  await tap(page, 'Mark all as read');
+  await expect(page.getByRole('button', { name: 'Unread' })).toHaveCount(0);
+  await tap(page, 'Back');
+  await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
+});
