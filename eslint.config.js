@@ -16,7 +16,7 @@ const theServer = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', 'data/', 'test-results/', 'playwright-report/']),
+  globalIgnores(['**/dist/', '**/.expo/', 'apps/mobile/public/', 'data/', 'test-results/', 'playwright-report/']),
   {
     ignores: ['apps/mobile/**'],
     extends: [js.configs.recommended, typescript.configs.recommended],

@@ -1,6 +1,6 @@
 import '@/device/intl';
 import '@/device/backgroundTasks';
 import { registerRootComponent } from 'expo';
-import { App } from '@/app/App';
+import { Root } from '@/app/Root';
 
-registerRootComponent(App);
+registerRootComponent(Root);

@@ -1,0 +1,74 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column } from '@/components/Layout';
+import { SheetBackground, SheetHandle } from '@/components/Sheet';
+import { MapCover } from '@/components/TownMap';
+import { colours, GUTTER, SLIDE } from '@/constants/theme';
+import { useSize } from '@/hooks/useSize';
+
+const HANDLE_HEIGHT = 16;
+/** What still shows of a sheet that has been pulled down. */
+const LOWERED_HEIGHT = 76;
+/** Past this share of the screen, the sheet scrolls. */
+const GREATEST_SHARE = 0.64;
+
+interface MapWithSheetProps {
+  /** A TownMap, or a small component that draws one. */
+  map: ReactNode;
+  /** Actions that stay in view below the sheet. */
+  footer?: ReactNode;
+}
+
+/** A full-bleed map under a sheet that fits its content, and can be pulled down out of the way. */
+export function MapWithSheet({ map, footer, children }: PropsWithChildren<MapWithSheetProps>): ReactNode {
+  const [stage, measureStage] = useSize();
+  const [content, measureContent] = useSize();
+  const [lowered, setLowered] = useState(false);
+
+  const greatest = (stage?.height ?? 0) * GREATEST_SHARE;
+  const raisedHeight = Math.ceil(Math.min(greatest, (content?.height ?? greatest / 2) + HANDLE_HEIGHT));
+  const loweredHeight = Math.min(LOWERED_HEIGHT, raisedHeight / 2);
+
+  return (
+    <>
+      <View testID="map-stage" style={styles.stage} onLayout={measureStage}>
+        <MapCover value={lowered ? loweredHeight : raisedHeight}>{map}</MapCover>
+        {stage && (
+          <BottomSheet
+            index={1}
+            snapPoints={[loweredHeight, raisedHeight]}
+            onChange={(index) => setLowered(index === 0)}
+            animateOnMount={false}
+            animationConfigs={SLIDE}
+            enableDynamicSizing={false}
+            enableContentPanningGesture={false}
+            enableOverDrag={false}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            handleComponent={SheetHandle}
+            backgroundComponent={SheetBackground}
+          >
+            <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+              <Column style={styles.content} onLayout={measureContent}>
+                {children}
+              </Column>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        )}
+      </View>
+      {footer ? (
+        <Column gap={8} style={styles.footer}>
+          {footer}
+        </Column>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
+  content: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
+  footer: { padding: GUTTER, paddingTop: 8, backgroundColor: colours.paper },
+});

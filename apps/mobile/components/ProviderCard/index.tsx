@@ -1,0 +1,59 @@
+import type { providerCard } from '@dlt/domain/contract/trips';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { z } from 'zod';
+import { Badge } from '@/components/Badge';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { Portrait } from '@/components/Portrait';
+import { Text } from '@/components/Text';
+import { colours } from '@/constants/theme';
+
+type Provider = z.input<typeof providerCard>;
+
+/** Who is coming and in what, as verified: all that is needed to get into the right car. */
+export function ProviderCard({ provider }: { provider: Provider | null }): ReactNode {
+  const { t } = useTranslation();
+  if (!provider) return null;
+  const { name, photoUrl, ratingAvg, ratingCount, certifiedUntil, vehicle } = provider;
+
+  return (
+    <Row gap={12} align="flex-start">
+      <Portrait photoUrl={photoUrl} size={56} />
+      <Column gap={4} grow>
+        <Row wrap gap={4} justify="space-between">
+          <Text weight="semibold">{name}</Text>
+          <Text weight="bold" style={styles.plate}>
+            {vehicle.plate}
+          </Text>
+        </Row>
+        <Text size="small" tone="muted">
+          {t('tracking.car', vehicle)}
+        </Text>
+        <Row wrap>
+          {ratingCount > 0 && (
+            <Row gap={4} accessible role="img" aria-label={t('tracking.rated', { average: ratingAvg, count: ratingCount })}>
+              <Icon name="star" size={14} colour={colours.warning} />
+              <Text size="small" weight="medium">
+                {t('tracking.rating', { average: ratingAvg, total: ratingCount })}
+              </Text>
+            </Row>
+          )}
+          {certifiedUntil && <Badge signal="accent" icon="shield-checkmark-outline" label={t('tracking.certified')} />}
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: {
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderWidth: 1.5,
+    borderColor: colours.ink,
+    borderRadius: 6,
+    letterSpacing: 0.8,
+  },
+});

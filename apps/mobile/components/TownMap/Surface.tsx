@@ -1,0 +1,1 @@
+export { SystemMap as Surface } from './phone/SystemMap';

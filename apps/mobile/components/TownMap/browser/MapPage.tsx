@@ -1,0 +1,33 @@
+import { useFonts } from 'expo-font';
+import { useEffect, useState, type ReactNode } from 'react';
+import { fontFiles } from '@/constants/fontFiles';
+import type { PageMessage, Scene } from '../scene';
+import { Surface } from '../Surface';
+
+declare global {
+  interface Window {
+    ReactNativeWebView?: { postMessage: (message: string) => void };
+  }
+  interface DocumentEventMap {
+    /** Android's web view posts to the document, which no other site can do. */
+    message: MessageEvent<string>;
+  }
+}
+
+const tellHost = (message: PageMessage): void =>
+  window.ReactNativeWebView?.postMessage(JSON.stringify(message));
+
+/** The page that a phone's web view shows. It has no session, and draws the scenes posted to it. */
+export function MapPage(): ReactNode {
+  const [fontsLoaded, fontsFailed] = useFonts(fontFiles);
+  const [scene, setScene] = useState<Scene>();
+
+  useEffect(() => {
+    const draw = ({ data }: MessageEvent<string>): void => setScene(JSON.parse(data) as Scene);
+    document.addEventListener('message', draw);
+    tellHost({ type: 'listening' });
+    return () => document.removeEventListener('message', draw);
+  }, []);
+
+  return scene && (fontsLoaded || fontsFailed) && <Surface scene={scene} onEvent={tellHost} />;
+}

@@ -1,0 +1,26 @@
+/** The map is pale, so that the teal car and the black pins stand out. */
+export const palette = {
+  ground: '#F1F3F0',
+  land: {
+    residential: '#ECEEEE',
+    commercial: '#F1ECE6',
+    institution: '#EFECE0',
+    sand: '#F5EFDA',
+    wood: '#D0E5CE',
+    park: '#DAEDD6',
+  },
+  water: '#C3DFEE',
+  building: '#E0E3E4',
+  buildingEdge: '#D5D9DB',
+  rail: '#C2C7CB',
+  path: '#C5CCC8',
+  street: '#FFFFFF',
+  streetEdge: '#D8DCDF',
+  mainRoad: '#FFF8E3',
+  mainRoadEdge: '#E5DAB9',
+  streetName: '#5F686D',
+  placeName: '#4A5358',
+  parkName: '#3F6F46',
+  waterName: '#386681',
+  circle: 'rgba(20, 205, 189, 0.14)',
+};
