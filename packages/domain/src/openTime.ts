@@ -1,5 +1,5 @@
 import { addDays, daysBetween, instantAt, weekdayOf, type LocalDate } from './calendar';
-import { join, subtract, type Span } from './spans';
+import { join, spanOf, subtract, type Span } from './spans';
 
 export const MINUTES_PER_DAY = 24 * 60;
 
@@ -25,12 +25,18 @@ export function minuteOf(timeOfDay: string): number {
   return Number(timeOfDay.slice(0, 2)) * 60 + Number(timeOfDay.slice(3));
 }
 
+export function timeOfDayAt(minute: number): string {
+  return [Math.floor(minute / 60), minute % 60].map((part) => `${part}`.padStart(2, '0')).join(':');
+}
+
+/** Two times on the region's clocks, in minutes from the midnight that begins `date`. */
+export function spanOn(date: LocalDate, from: number, to: number, timeZone: string): Span {
+  return spanOf(instantAt(date, from, timeZone), instantAt(date, to, timeZone));
+}
+
 /** From midnight to midnight, both dates included. */
 export function wholeDays(from: LocalDate, to: LocalDate, timeZone: string): Span {
-  return {
-    start: instantAt(from, 0, timeZone).getTime(),
-    end: instantAt(to, MINUTES_PER_DAY, timeZone).getTime(),
-  };
+  return spanOf(instantAt(from, 0, timeZone), instantAt(to, MINUTES_PER_DAY, timeZone));
 }
 
 export function lastWeeklyDate(today: LocalDate): LocalDate {

@@ -25,17 +25,14 @@ const endsAfterStart = z.refine<{ start: Date; end: Date }>(({ start, end }) => 
 
 const span = z.object({ start: instant, end: instant });
 const slot = span.extend({ id, instructorId: id, booked: z.boolean() });
-export type Slot = z.input<typeof slot>;
 
 const timeOfDay = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
-export const weeklyHours = z.object({
-  hours: z
-    .array(
-      z
-        .object({ weekday: z.int().min(1).max(7), from: timeOfDay, to: timeOfDay })
-        .refine(({ from, to }) => from < to, { path: ['to'], ...endsTooEarly }),
-    )
-    .max(70),
+export const dailyHours = z
+  .object({ from: timeOfDay, to: timeOfDay })
+  .refine(({ from, to }) => from < to, { path: ['to'], ...endsTooEarly });
+
+const weeklyHours = z.object({
+  hours: z.array(dailyHours.safeExtend({ weekday: z.int().min(1).max(7) })).max(70),
 });
 
 const dates = z.object({ from: localDate, to: localDate });
@@ -63,7 +60,7 @@ export type RunStop = z.input<typeof runStop>;
 
 const diaryWeek = z.object({
   monday: localDate,
-  open: z.array(slot),
+  open: z.array(span),
   stops: z.array(runStop),
   daysOff: z.array(daysOff),
   /** Unanswered requests for any week, the most urgent first. */

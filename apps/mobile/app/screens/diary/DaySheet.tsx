@@ -1,0 +1,114 @@
+import type { RunStop } from '@dlt/domain/contract/availability';
+import { minuteOf } from '@dlt/domain/openTime';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { Column, Row, Rule } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useFormats } from '@/hooks/useFormats';
+import { useToday } from '@/hooks/useToday';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { LONG_DAY } from './dates';
+import type { Block, Day } from './grid/layout';
+import { KIND_ICONS } from './grid/Swatch';
+import { pickedHours, RangeFields } from './RangeFields';
+import { USUAL_SHIFT } from './shifts';
+import { useApplyStroke } from './useApplyStroke';
+import { useBlockWords, useOpenStop } from './useBlocks';
+
+/** One day as a list, with everything that the grid does by gesture as fields and buttons. */
+export function DaySheet({ day, onClose }: { day: Day; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const formats = useFormats();
+  const openStop = useOpenStop();
+  const { date, off } = day;
+  const isOver = date < useToday();
+  const blocks = [...day.blocks].sort((a, b) => a.start - b.start);
+  const leaveFor = (go: () => void): void => {
+    onClose();
+    go();
+  };
+
+  return (
+    <Sheet open onClose={onClose} title={formats.date(date, LONG_DAY)}>
+      {off && <Callout icon="sunny-outline" message={off.title ?? t('diary.daysOff.one')} />}
+      <Column gap={0}>
+        {blocks.map((block) => (
+          <BlockRow
+            key={block.kind + block.start}
+            block={block}
+            onOpen={(stop) => leaveFor(() => openStop(stop))}
+          />
+        ))}
+        {blocks.length === 0 && <Text tone="muted">{t('diary.emptyDay')}</Text>}
+      </Column>
+      {!isOver && (
+        <>
+          <Rule />
+          <TimeForm day={day} />
+          <Row wrap>
+            <Button
+              grow
+              variant="quiet"
+              label={t('diary.entry.title')}
+              onPress={() => leaveFor(() => navigate('PrivateEntry', { date }))}
+            />
+            <Button
+              grow
+              variant="quiet"
+              label={t('diary.daysOff.title')}
+              onPress={() => leaveFor(() => navigate('DaysOff', { date }))}
+            />
+          </Row>
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function BlockRow({ block, onOpen }: { block: Block; onOpen: (stop: RunStop) => void }): ReactNode {
+  const { t } = useTranslation();
+  const { name, hours } = useBlockWords(block);
+  const { kind, stop } = block;
+  const where = stop?.place?.address || stop?.place?.label;
+  return (
+    <ListRow
+      icon={KIND_ICONS[kind]}
+      title={`${hours} · ${name}`}
+      detail={stop && [t(`diary.kinds.${kind}`), where].filter(Boolean).join(' · ')}
+      onPress={stop && (() => onOpen(stop))}
+    />
+  );
+}
+
+function TimeForm({ day }: { day: Day }): ReactNode {
+  const { t } = useTranslation();
+  const applyStroke = useApplyStroke();
+  const { control, handleSubmit, showFailure } = useValidatedForm(pickedHours, USUAL_SHIFT.hours);
+  return (
+    <>
+      <RangeFields control={control} mode="time" from="from" to="to" />
+      <Row wrap>
+        {(['remove', 'add'] as const).map((action) => (
+          <Button
+            key={action}
+            online
+            grow
+            variant={action === 'add' ? 'main' : 'outlined'}
+            label={t(`diary.time.${action}`)}
+            onPress={handleSubmit(({ from, to }) =>
+              applyStroke({ action, days: [day], from: minuteOf(from), to: minuteOf(to) }).catch(
+                showFailure,
+              ),
+            )}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import { wallClockAt, type LocalDate } from '@dlt/domain/calendar';
+import { privateEntryForm, type RunStop } from '@dlt/domain/contract/availability';
+import { localDate } from '@dlt/domain/contract/values';
+import { minuteOf, spanOn, timeOfDayAt } from '@dlt/domain/openTime';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Empty } from '@/components/Empty';
+import { TextField } from '@/components/Form/TextField';
+import { WhenField } from '@/components/Form/WhenField';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useRegion } from '@/hooks/useAccount';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+import {
+  asSent,
+  useAddPrivateEntryMutation,
+  useRemovePrivateEntryMutation,
+  useReplacePrivateEntryMutation,
+} from '@/store/diary';
+import { useGetRunQuery } from '@/store/run';
+import { pickedHours, RangeFields } from './RangeFields';
+import { OnceLoaded, SavingScreen } from './SavingScreen';
+
+const { title, place } = privateEntryForm.shape;
+const entryForm = z.object({ title, place, date: localDate, hours: pickedHours });
+
+export function PrivateEntryScreen({
+  route,
+}: StaticScreenProps<{ date: string; entryId?: string }>): ReactNode {
+  const { date, entryId } = route.params;
+  return entryId ? <SavedEntry date={date} id={entryId} /> : <EntryForm date={date} />;
+}
+
+function SavedEntry({ date, id }: { date: LocalDate; id: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <OnceLoaded title={t('diary.entry.title')} query={useGetRunQuery({ query: { date } })}>
+      {({ items }) => {
+        const entry = items.find((stop) => stop.id === id);
+        return entry ? (
+          <EntryForm date={date} entry={entry} />
+        ) : (
+          <Screen title={t('diary.entry.title')}>
+            <Empty icon="lock-closed-outline" message={t('diary.entry.gone')} />
+          </Screen>
+        );
+      }}
+    </OnceLoaded>
+  );
+}
+
+function EntryForm({ date, entry }: { date: LocalDate; entry?: RunStop }): ReactNode {
+  const { t } = useTranslation();
+  const { timeZone } = useRegion();
+  const [add] = useAddPrivateEntryMutation();
+  const [replace] = useReplacePrivateEntryMutation();
+  const timeOf = (instant: string): string =>
+    timeOfDayAt(wallClockAt(new Date(instant), timeZone).minuteOfDay);
+  const form = useValidatedForm(entryForm, {
+    date,
+    title: entry?.title ?? '',
+    place: entry?.place ?? null,
+    hours: entry
+      ? { from: timeOf(entry.start), to: timeOf(entry.end) }
+      : { from: '09:00', to: '10:00' },
+  });
+  const { control } = form;
+
+  function save({ date: day, hours, ...details }: z.output<typeof entryForm>): Promise<unknown> {
+    const span = spanOn(day, minuteOf(hours.from), minuteOf(hours.to), timeZone);
+    const body = { ...details, ...asSent(span) };
+    return (entry ? replace({ params: { id: entry.id }, body }) : add({ body })).unwrap();
+  }
+
+  return (
+    <SavingScreen title={t('diary.entry.title')} form={form} onSave={save}>
+      <Text tone="muted">{t('diary.entry.intro')}</Text>
+      <TextField control={control} name="title" label={t('diary.entry.name')} />
+      <WhenField control={control} name="date" mode="date" label={t('diary.entry.date')} />
+      <RangeFields control={control} mode="time" from="hours.from" to="hours.to" />
+      {entry && <RemoveEntry id={entry.id} />}
+    </SavingScreen>
+  );
+}
+
+function RemoveEntry({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const [remove] = useRemovePrivateEntryMutation();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        online
+        variant="quietDanger"
+        label={t('diary.entry.remove')}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        danger
+        open={asking}
+        onClose={() => setAsking(false)}
+        title={t('diary.entry.removeTitle')}
+        message={t('diary.entry.removeHelp')}
+        confirmLabel={t('common.remove')}
+        onConfirm={() => remove({ params: { id } }).unwrap().then(goBack)}
+      />
+    </>
+  );
+}

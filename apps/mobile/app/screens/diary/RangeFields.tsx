@@ -1,0 +1,47 @@
+import { dailyHours } from '@dlt/domain/contract/availability';
+import type { ReactNode } from 'react';
+import type { Control, FieldValues, Path } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { WhenField } from '@/components/Form/WhenField';
+import { Row } from '@/components/Layout';
+import { scalable } from '@/components/Text/scalable';
+
+/** A time picker has no 24:00, so an end of 00:00 means the end of the day. */
+export const pickedHours = z
+  .object({ from: z.string(), to: z.string().transform((to) => (to === '00:00' ? '24:00' : to)) })
+  .pipe(dailyHours);
+
+interface RangeFieldsProps<Typed extends FieldValues, Valid> {
+  control: Control<Typed, unknown, Valid>;
+  mode: 'date' | 'time';
+  from: Path<Typed>;
+  to: Path<Typed>;
+}
+
+/** Two times or two dates, side by side where they fit. */
+export function RangeFields<Typed extends FieldValues, Valid>({
+  control,
+  mode,
+  ...names
+}: RangeFieldsProps<Typed, Valid>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row wrap gap={12} align="flex-start">
+      {(['from', 'to'] as const).map((end) => (
+        <View
+          key={end}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: scalable(mode === 'time' ? 120 : 150) }}
+        >
+          <WhenField
+            control={control}
+            name={names[end]}
+            mode={mode}
+            label={t(`diary.range.${mode}.${end}`)}
+          />
+        </View>
+      ))}
+    </Row>
+  );
+}

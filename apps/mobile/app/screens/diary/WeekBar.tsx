@@ -1,0 +1,97 @@
+import { addDays, mondayOf, type LocalDate } from '@dlt/domain/calendar';
+import { WEEKS_AHEAD } from '@dlt/domain/openTime';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GlyphButton } from '@/components/Button';
+import { ChoiceSheet } from '@/components/ChoiceSheet';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/Sheet';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { GUTTER } from '@/constants/theme';
+import { useFormats } from '@/hooks/useFormats';
+import { useToday } from '@/hooks/useToday';
+import { DAY_AND_MONTH } from './dates';
+
+interface WeekBarProps {
+  monday: LocalDate;
+  onChange: (monday: LocalDate) => void;
+}
+
+export function WeekBar({ monday, onChange }: WeekBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const formats = useFormats();
+  const today = useToday();
+  const [sheet, setSheet] = useState<'weeks' | 'tools'>();
+  const close = (): void => setSheet(undefined);
+
+  const nameOf = (first: LocalDate): string =>
+    [first, addDays(first, 6)].map((date) => formats.date(date, DAY_AND_MONTH)).join(' – ');
+  const weeks = Array.from({ length: WEEKS_AHEAD + 1 }, (_, week) => {
+    const value = addDays(mondayOf(today), week * 7);
+    return { value, label: week === 0 ? t('diary.thisWeek') : nameOf(value) };
+  });
+  const date = monday > today ? monday : today;
+  const tools = [
+    { name: 'weeklyHours', icon: 'repeat-outline', go: () => navigate('WeeklyHours') },
+    { name: 'daysOff', icon: 'sunny-outline', go: () => navigate('DaysOff', { date }) },
+    { name: 'entry', icon: 'lock-closed-outline', go: () => navigate('PrivateEntry', { date }) },
+  ] as const;
+
+  return (
+    <Row gap={0} style={{ paddingLeft: GUTTER, paddingRight: 4, paddingVertical: 2 }}>
+      <Tappable onPress={() => setSheet('weeks')} style={{ flex: 1 }}>
+        <Row gap={4}>
+          <Text weight="semibold" aria-live="polite">
+            {nameOf(monday)}
+          </Text>
+          <Icon name="chevron-down" size={16} />
+        </Row>
+      </Tappable>
+      <GlyphButton
+        icon="chevron-back"
+        label={t('diary.previousWeek')}
+        onPress={() => onChange(addDays(monday, -7))}
+      />
+      <GlyphButton
+        icon="chevron-forward"
+        label={t('diary.nextWeek')}
+        onPress={() => onChange(addDays(monday, 7))}
+      />
+      <GlyphButton
+        icon="add-circle-outline"
+        label={t('diary.plan')}
+        onPress={() => setSheet('tools')}
+      />
+
+      <ChoiceSheet
+        open={sheet === 'weeks'}
+        onClose={close}
+        label={t('diary.goToWeek')}
+        options={weeks}
+        value={monday}
+        onChange={onChange}
+      />
+      <Sheet open={sheet === 'tools'} onClose={close} title={t('diary.plan')}>
+        <Column gap={4}>
+          {tools.map(({ name, icon, go }) => (
+            <ListRow
+              key={name}
+              icon={icon}
+              title={t(`diary.${name}.title`)}
+              detail={t(`diary.${name}.summary`)}
+              onPress={() => {
+                close();
+                go();
+              }}
+            />
+          ))}
+        </Column>
+      </Sheet>
+    </Row>
+  );
+}
