@@ -1,13 +1,28 @@
 import { defineConfig } from 'vitest/config';
 
+export const common = {
+  globalSetup: 'apps/server/test/database.ts',
+  setupFiles: 'apps/server/test/seed.ts',
+  // Files share a worker's database, which each test empties.
+  isolate: false,
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 60_000 } },
+};
+
+const NEED_POSTGRES = 'apps/server/**/*.pg.test.ts';
+
 export default defineConfig({
   test: {
-    include: ['packages/domain/**/*.test.ts', 'apps/server/src/**/*.test.ts'],
-    globalSetup: 'apps/server/test/database.ts',
-    setupFiles: 'apps/server/test/seed.ts',
-    // Files share a worker's database, which each test empties.
-    isolate: false,
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
+    ...common,
+    projects: [
+      { name: 'domain', include: ['packages/domain/src/**/*.test.ts'] },
+      {
+        name: 'server',
+        include: ['apps/server/{src,test}/**/*.test.ts'],
+        exclude: [NEED_POSTGRES],
+      },
+      { name: 'postgres', include: [NEED_POSTGRES] },
+    ].map((test) => ({ extends: true, test })),
   },
 });

@@ -6,3 +6,4 @@ const fromServerRoot = (path: string): string =>
 
 export const MIGRATIONS_FOLDER = fromServerRoot('migrations');
 export const WEB_APP_FOLDER = fromServerRoot('../mobile/dist');
+export const CACHE_FOLDER = fromServerRoot('../../node_modules/.cache');

@@ -1,32 +1,29 @@
-import { existsSync } from 'node:fs';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { PGlite } from '@electric-sql/pglite';
 import { sql } from 'drizzle-orm';
-import { openInMemory } from '../src/db/embedded';
+import { pino } from 'pino';
+import { tableNames } from '../src/db/backup/tables';
+import { emptyCluster } from '../src/db/embedded/emptyCluster';
+import { openForServer } from '../src/db/open';
+import { createDatabase } from './postgres';
 
-const snapshotFile = new URL('../../../node_modules/.cache/empty-database.tar', import.meta.url);
+/** Unlike the product's log, this one shows the values in a database error. */
+export const log = pino({ level: 'error' });
 
-/** Vitest's global set-up. A snapshot saves every test file the seconds that initdb takes. */
+/** Vitest's global set-up, so that the workers do not each make the cached cluster. */
 export async function setup() {
-  if (existsSync(snapshotFile)) return;
-  const empty = await PGlite.create();
-  await mkdir(new URL('.', snapshotFile), { recursive: true });
-  await writeFile(snapshotFile, (await empty.dumpDataDir('none')).stream());
-  await empty.close();
+  await emptyCluster();
 }
 
-export async function openTestDatabase() {
-  return openInMemory(new Blob([await readFile(snapshotFile)]));
+/** Lends a migrated database: on the server at TEST_DATABASE_URL if that is set, else in memory. */
+export async function withTestDatabase(use) {
+  const serverUrl = process.env.TEST_DATABASE_URL;
+  const onPostgres = serverUrl ? await createDatabase(serverUrl) : undefined;
+  const database = await openForServer('stand-in', onPostgres?.url, log);
+  await use(database);
+  await database.close();
+  await onPostgres?.drop();
 }
 
 export async function emptyTables({ db }) {
-  const { rows } = await db.execute(
-    sql`select tablename from pg_tables where schemaname = 'public'`,
-  );
-  await db.execute(
-    sql`truncate ${sql.join(
-      rows.map((row) => sql.identifier(row.tablename)),
-      sql`, `,
-    )}`,
-  );
+  const tables = (await tableNames(db)).map((name) => sql.identifier(name));
+  await db.execute(sql`truncate ${sql.join(tables, sql`, `)}`);
 }

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { createClient } from '@dlt/domain/contract/client';
 import { offsetBy } from '@dlt/domain/geo';
 import { plus } from '@dlt/domain/time';
-import { pino } from 'pino';
 import { test as base } from 'vitest';
 import { accounts, sessions, users } from '../src/db/schema/accounts';
 import { providers, vehicles } from '../src/db/schema/providers';
@@ -15,7 +14,7 @@ import { StillClock } from '../src/runtime/clock';
 import { settingsFile } from '../src/runtime/settings';
 import { advanceTo } from '../src/runtime/sweeper';
 import { Wakeups } from '../src/runtime/wakeups';
-import { emptyTables, openTestDatabase } from './database';
+import { emptyTables, log, withTestDatabase } from './database';
 
 /** A Monday in winter, when the sample town's clocks show UTC. */
 const OPENING_TIME = new Date('2027-01-11T06:00:00Z');
@@ -124,16 +123,11 @@ class Town {
 }
 
 export const test = base.extend({
-  database: [
-    async ({}, use) => {
-      const database = await openTestDatabase();
-      await use(database);
-      await database.close();
-    },
-    { scope: 'worker' },
-  ],
+  database: [({}, use) => withTestDatabase(use), { scope: 'worker' }],
   region: async ({}, use) => use(await sampleRegion()),
-  town: async ({ database, region }, use) => {
+  /** Parts of the context to replace. */
+  overrides: async ({}, use) => use({}),
+  town: async ({ database, region, overrides }, use) => {
     await emptyTables(database);
     const wakeups = new Wakeups();
     const ctx = {
@@ -143,7 +137,8 @@ export const test = base.extend({
       settings: settingsFile.parse({}),
       wakeups,
       gateway: localGateway(wakeups),
-      log: pino({ level: 'error' }),
+      log,
+      ...overrides,
     };
     const app = await buildApp(ctx, routes);
     await use(new Town(ctx, app));

@@ -1,11 +1,15 @@
+import { SECOND } from '@dlt/domain/time';
 import type { FastifyInstance } from 'fastify';
-import { openInMemory } from '../db/embedded';
+import { openForServer } from '../db/open';
+import { isPostgresUrl } from '../db/location';
+import { Relay } from '../db/postgres/relay';
+import type { ServerKind } from '../db/schema/installation';
 import { routes, schedule } from '../features';
 import { localGateway } from '../features/notifications/gateway';
 import { buildApp } from '../http/app';
 import { hasWebApp, serveWebApp } from '../http/webApp';
 import { WEB_APP_FOLDER } from '../paths';
-import { sampleRegion } from '../region/region';
+import { loadRegion, sampleRegion, warmRegion } from '../region/region';
 import type { Context } from '../runtime/context';
 import { createLog } from '../runtime/log';
 import { Sweeper } from '../runtime/sweeper';
@@ -13,45 +17,53 @@ import { Wakeups } from '../runtime/wakeups';
 import type { ServerOptions } from './options';
 import type { Site } from './site';
 
+const TIME_TO_FINISH_REQUESTS = 10 * SECOND;
+
 export interface Server {
   ctx: Context;
   app: FastifyInstance;
   sweeper: Sweeper;
-  listen(site: Site): Promise<void>;
-  close(): Promise<void>;
+  /** Listens for as long as `meanwhile` takes, and then shuts down cleanly. */
+  run(site: Site, meanwhile: () => Promise<void>): Promise<void>;
 }
 
 /** What the three servers have in common. */
 export async function assembleServer(
-  _options: ServerOptions,
+  kind: ServerKind,
+  { region: regionPath, database: location }: ServerOptions,
   parts: Pick<Context, 'clock' | 'issuer' | 'settings'>,
 ): Promise<Server> {
-  const region = await sampleRegion();
-  const database = await openInMemory();
+  const log = createLog();
+  const region = await (regionPath === undefined ? sampleRegion() : loadRegion(regionPath));
+  const database = await openForServer(kind, location, log);
   const wakeups = new Wakeups();
-  const ctx = {
-    ...parts,
-    db: database.db,
-    region,
-    wakeups,
-    gateway: localGateway(wakeups),
-    log: createLog('warn'),
-  };
+  const relay = location && isPostgresUrl(location) ? new Relay(location, wakeups, log) : undefined;
+
+  const ctx = { ...parts, db: database.db, region, wakeups, gateway: localGateway(wakeups), log };
+  const sweeper = new Sweeper(ctx, schedule);
   const app = await buildApp(ctx, routes);
   if (hasWebApp(WEB_APP_FOLDER)) await serveWebApp(app, WEB_APP_FOLDER);
-  const sweeper = new Sweeper(ctx, schedule);
+
+  async function close(): Promise<void> {
+    setTimeout(() => app.server.closeAllConnections(), TIME_TO_FINISH_REQUESTS).unref();
+    await Promise.all([app.close(), sweeper.stop()]);
+    await relay?.close();
+    await database.close();
+  }
 
   return {
     ctx,
     app,
     sweeper,
-    async listen({ host, port }) {
-      await app.listen({ host, port });
-      sweeper.start();
-    },
-    async close() {
-      await Promise.all([app.close(), sweeper.stop()]);
-      await database.close();
+    async run({ host, port }, meanwhile) {
+      try {
+        await relay?.connect();
+        await app.listen({ host, port });
+        sweeper.start();
+        await Promise.all([meanwhile(), warmRegion(region)]);
+      } finally {
+        await close();
+      }
     },
   };
 }

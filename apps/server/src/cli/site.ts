@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, isIPv6, type AddressInfo } from 'node:net';
 import { SetupError } from '../runtime/setupError';
+import type { ServerOptions } from './options';
 
 /** Where a server listens, and where browsers find it. */
 export interface Site {
@@ -26,7 +27,11 @@ export async function freePort(host: string, port: number): Promise<number> {
   return bound.port;
 }
 
-export function siteAt(host: string, port: number, publicUrl?: string): Site {
+export async function claimSite(
+  { host, port: wanted }: ServerOptions,
+  publicUrl?: string,
+): Promise<Site> {
+  const port = await freePort(host, wanted);
   const origin = (name: string): string =>
     new URL(`http://${isIPv6(name) ? `[${name}]` : name}:${port}`).origin;
   return {

@@ -1,20 +1,51 @@
+import { MINUTE } from '@dlt/domain/time';
+import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../runtime/context';
-import { sendError } from './errors';
+import { aboutRoutes } from './aboutRoutes';
+import { screenCallers } from './callers';
+import { errorSender } from './errors';
 import { mountRoute } from './mountRoute';
 import { notFound } from './refusal';
 import type { Route } from './route';
 import { compileValidator } from './validation';
-import multipart from '@fastify/multipart';
+import { WaitingRoom } from './waitingRoom';
 
 const MAX_JSON_BYTES = 32 * 1024;
+const MAX_TIME_TO_SEND_A_REQUEST = 2 * MINUTE;
+
+/** Many clients label every POST as JSON, even one with nothing to say. */
+function allowEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
+  );
+}
+
+function addCommonHeaders(app: FastifyInstance, { clock }: Context): void {
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header('x-server-time', clock.now().toISOString());
+    reply.header('x-content-type-options', 'nosniff');
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    // A connection that was kept alive would hold up the shutdown.
+    if (app.waitingRoom.closed) reply.header('connection', 'close');
+    done();
+  });
+}
 
 export async function buildApp(ctx: Context, routes: Route[]): Promise<FastifyInstance> {
+  const { trustedProxies, limits } = ctx.settings;
+  const sendError = errorSender(ctx);
+  // Fastify gets no logger, since its own messages quote addresses with their query strings.
   const app = Fastify({
-    loggerInstance: ctx.log as FastifyBaseLogger,
     bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: MAX_TIME_TO_SEND_A_REQUEST,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    return503OnClosing: false,
     frameworkErrors: sendError,
     routerOptions: {
       // `?lat=&lon=` means no position, not the equator.
@@ -23,17 +54,16 @@ export async function buildApp(ctx: Context, routes: Route[]): Promise<FastifyIn
     },
   });
 
-  app.decorateRequest('actor');
-  app.decorateRequest('tokenHash');
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
-  app.addHook('onSend', (_request, reply, _payload, done) => {
-    reply.header('x-server-time', ctx.clock.now().toISOString());
-    done();
-  });
+  app.decorate('waitingRoom', new WaitingRoom(limits.waitingPolls));
+  app.addHook('preClose', async () => app.waitingRoom.close());
+  allowEmptyJson(app);
+  addCommonHeaders(app, ctx);
 
+  await screenCallers(app, ctx);
   await app.register(multipart);
   await app.register(swagger, {
     transform: jsonSchemaTransform,
@@ -43,8 +73,7 @@ export async function buildApp(ctx: Context, routes: Route[]): Promise<FastifyIn
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
   });
-  app.get('/openapi.json', () => app.swagger());
 
-  for (const route of routes) mountRoute(app, ctx, route);
+  for (const route of [...aboutRoutes(), ...routes]) mountRoute(app, ctx, route);
   return app;
 }

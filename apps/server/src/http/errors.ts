@@ -1,4 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseAway } from '../db/failures';
+import type { Context } from '../runtime/context';
 import { languageOf } from './language';
 import { notFound, Refusal } from './refusal';
 
@@ -20,19 +22,36 @@ const ourFault = (): Refusal =>
     es: 'Algo ha fallado por nuestra parte. Inténtalo de nuevo.',
   });
 
+const unavailable = (): Refusal =>
+  new Refusal(503, 'unavailable', {
+    en: 'The service is unavailable for a moment. Try again.',
+    es: 'El servicio no está disponible en este momento. Inténtalo de nuevo.',
+  });
+
 function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 404) return notFound();
   if (error.statusCode === 413) return tooLarge();
-  return error.statusCode && error.statusCode < 500 ? unreadable() : ourFault();
+  if (error.statusCode && error.statusCode < 500) return unreadable();
+  return isDatabaseAway(error) ? unavailable() : ourFault();
 }
 
-export function sendError(
+type ErrorSender = (
   error: FastifyError | Refusal,
   request: FastifyRequest,
   reply: FastifyReply,
-): void {
-  const refusal = asRefusal(error);
-  if (refusal.status >= 500) request.log.error({ err: error }, 'A request failed');
-  void reply.code(refusal.status).send(refusal.replyIn(languageOf(request)));
+) => void;
+
+export function errorSender({ log }: Context): ErrorSender {
+  return (err, request, reply) => {
+    const refusal = asRefusal(err);
+    if (refusal.status >= 500) {
+      // The route's pattern, since its real address can hold a position or a secret.
+      log.error(
+        { err, method: request.method, route: request.routeOptions.url },
+        'A request failed',
+      );
+    }
+    void reply.code(refusal.status).send(refusal.replyIn(languageOf(request)));
+  };
 }

@@ -1,8 +1,11 @@
 import { hash } from 'node:crypto';
 import type { Access } from '@dlt/domain/contract/endpoint';
 import type { ProviderKind } from '@dlt/domain/contract/providers';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+import { batched } from '../db/batched';
+import type { Db } from '../db/database';
+import { jsonStatement } from '../db/jsonStatement';
 import { accounts, sessions, users } from '../db/schema/accounts';
 import { providers } from '../db/schema/providers';
 import type { Context } from '../runtime/context';
@@ -18,13 +21,37 @@ export interface Actor {
 
 export const hashToken = (token: string): string => hash('sha256', token, 'base64url');
 
-export function tokenHashOf(request: FastifyRequest): string {
+export function tokenHashOf(request: FastifyRequest): string | undefined {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  if (!token) throw signedOut();
-  return hashToken(token);
+  return token && hashToken(token);
 }
 
-const ADMITS: Record<Exclude<Access, 'public'>, (actor: Actor) => boolean> = {
+// The limit keeps this an index lookup for each token, whatever size the planner takes the batch for.
+const selectActors = jsonStatement<string, Actor & { tokenHash: string }>(
+  'actors',
+  (tokenHashes) => sql`
+    select given as "tokenHash", actor.*
+    from json_array_elements_text(${tokenHashes}) given, lateral (
+      select ${accounts.id}, ${accounts.operator}, ${users.id} is not null as "hasProfile",
+        ${providers.kind} as "providerKind"
+      from ${sessions}
+      join ${accounts} on ${accounts.id} = ${sessions.accountId}
+      left join ${users} on ${users.id} = ${accounts.id}
+      left join ${providers} on ${providers.userId} = ${accounts.id}
+      where ${sessions.tokenHash} = given
+      limit 1
+    ) actor`,
+);
+
+export const findActor = batched(async (db: Db, tokenHashes: string[]) => {
+  const rows = await selectActors(db, tokenHashes);
+  const actors = new Map<string, Actor>(rows.map(({ tokenHash, ...actor }) => [tokenHash, actor]));
+  return tokenHashes.map((tokenHash) => actors.get(tokenHash));
+});
+
+type Restricted = Exclude<Access, 'public'>;
+
+const ADMITS: Record<Restricted, (actor: Actor) => boolean> = {
   session: () => true,
   user: (actor) => actor.hasProfile,
   provider: (actor) => actor.providerKind !== null,
@@ -33,24 +60,16 @@ const ADMITS: Record<Exclude<Access, 'public'>, (actor: Actor) => boolean> = {
   operator: (actor) => actor.operator,
 };
 
-export async function admit(
-  { db }: Context,
-  tokenHash: string,
-  access: keyof typeof ADMITS,
-): Promise<Actor> {
-  const [actor] = await db
-    .select({
-      id: accounts.id,
-      operator: accounts.operator,
-      hasProfile: sql<boolean>`${users.id} is not null`,
-      providerKind: providers.kind,
-    })
-    .from(sessions)
-    .innerJoin(accounts, eq(accounts.id, sessions.accountId))
-    .leftJoin(users, eq(users.id, accounts.id))
-    .leftJoin(providers, eq(providers.userId, accounts.id))
-    .where(eq(sessions.tokenHash, tokenHash));
+export function requireAccess(actor: Actor | undefined, access: Restricted): Actor {
   if (!actor) throw signedOut();
   if (!ADMITS[access](actor)) throw access === 'user' ? profileMissing() : wrongRole();
   return actor;
+}
+
+export async function admit(
+  { db }: Context,
+  tokenHash: string,
+  access: Restricted,
+): Promise<Actor> {
+  return requireAccess(await findActor(db, tokenHash), access);
 }

@@ -2,9 +2,10 @@ import { hash } from 'node:crypto';
 import { DAY } from '@dlt/domain/time';
 import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+import { followsAFailedStatement } from '../db/failures';
 import { onlyRow } from '../db/rows';
 import { replays } from '../db/schema/accounts';
-import { transaction } from '../runtime/context';
+import { transaction, type Tx } from '../runtime/context';
 import { purgeAfter } from '../runtime/deadlines';
 import { languageOf } from './language';
 import { Refusal } from './refusal';
@@ -44,8 +45,22 @@ async function answerOf(call: Call, handle: Route['handle']): Promise<Answer> {
       body: answer === undefined ? null : (call.reply.serialize(answer) as string),
     };
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
+    if (!(error instanceof Refusal) || error.status >= 500) throw error;
     return { status: error.status, body: JSON.stringify(error.replyIn(languageOf(call.request))) };
+  }
+}
+
+/** A refusal that explains a broken constraint leaves the transaction unusable without this. */
+async function answerInSavepoint(tx: Tx, call: Call, handle: Route['handle']): Promise<Answer> {
+  let answer: Answer | undefined;
+  try {
+    return await transaction(
+      tx,
+      async (ctx) => (answer = await answerOf({ ...call, ctx }, handle)),
+    );
+  } catch (error) {
+    if (answer && followsAFailedStatement(error)) return answer;
+    throw error;
   }
 }
 
@@ -74,7 +89,7 @@ export async function answerOnce(
       if (first.requestHash !== requestHash) throw keyReused();
       return first;
     }
-    const answer = await answerOf({ ...call, ctx: tx }, handle);
+    const answer = await answerInSavepoint(tx, call, handle);
     await tx.db.update(replays).set(answer).where(thisKey);
     return answer;
   });

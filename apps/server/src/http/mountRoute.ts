@@ -2,16 +2,8 @@ import type { Endpoint } from '@dlt/domain/contract/endpoint';
 import { errorReply } from '@dlt/domain/contract/values';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import type { Context } from '../runtime/context';
-import { admit, tokenHashOf, type Actor } from './gate';
 import { answerOnce, idempotencyKeyOf } from './idempotency';
 import type { Call, Route } from './route';
-
-declare module 'fastify' {
-  interface FastifyRequest {
-    actor?: Actor;
-    tokenHash?: string;
-  }
-}
 
 const successStatus = ({ status, reply, produces }: Endpoint): number =>
   status ?? (reply || produces ? 200 : 204);
@@ -28,12 +20,9 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
   };
 }
 
-export function mountRoute(
-  app: FastifyInstance,
-  ctx: Context,
-  { endpoint, checksOwnToken, read, handle }: Route,
-): void {
-  const { method, path, access, produces } = endpoint;
+export function mountRoute(app: FastifyInstance, ctx: Context, route: Route): void {
+  const { endpoint, read, handle } = route;
+  const { method, path, produces } = endpoint;
   const status = successStatus(endpoint);
 
   app.route({
@@ -41,11 +30,7 @@ export function mountRoute(
     url: path,
     schema: schemaOf(endpoint),
     // The gate comes before the body is read, so that strangers cost little.
-    onRequest: async (request) => {
-      if (access === 'public') return;
-      request.tokenHash = tokenHashOf(request);
-      if (!checksOwnToken) request.actor = await admit(ctx, request.tokenHash, access);
-    },
+    onRequest: (request, reply) => app.screenCaller(route, request, reply),
     handler: async (request, reply) => {
       const { params, query, actor, tokenHash } = request;
       const body = read ? await read(request) : request.body;

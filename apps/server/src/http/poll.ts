@@ -15,12 +15,13 @@ export async function poll<Answer extends { cursor: string | null }>(
 ): Promise<Answer> {
   if (query.after === undefined || query.wait === 0) return read();
 
-  let over = false;
+  let over = reply.raw.destroyed;
   let wake = (): void => {};
   const stop = (): void => {
     over = true;
     wake();
   };
+  const leave = reply.server.waitingRoom.enter(reply.request.accountId, stop);
   const timer = setTimeout(stop, query.wait * SECOND);
   const stopListening = ctx.wakeups.listen(topic, () => wake());
   reply.raw.once('close', stop);
@@ -36,5 +37,6 @@ export async function poll<Answer extends { cursor: string | null }>(
   } finally {
     clearTimeout(timer);
     stopListening();
+    leave();
   }
 }

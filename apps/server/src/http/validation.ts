@@ -20,7 +20,9 @@ function malformed(schema: z.ZodType, data: unknown, part: string): Refusal {
 
 export const compileValidator: FastifySchemaCompiler<z.ZodType> =
   ({ schema, httpPart = 'request' }) =>
-  (data: unknown) => {
+  (sent: unknown) => {
+    // A body whose fields are all optional may be left out.
+    const data = sent ?? {};
     const parsed = schema.safeParse(data);
     return parsed.success ? { value: parsed.data } : { error: malformed(schema, data, httpPart) };
   };

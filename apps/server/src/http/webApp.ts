@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { basename, extname, join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { addPageHeaders } from './pageHeaders';
 import { notFound } from './refusal';
 
 /** The app's own paths lie below this one, so they never collide with the API's. */
@@ -19,6 +20,7 @@ export async function serveWebApp(app: FastifyInstance, folder: string): Promise
 
   await app.register(
     async (pages) => {
+      await addPageHeaders(pages);
       await pages.register(fastifyStatic, {
         root: folder,
         preCompressed: true,

@@ -1,6 +1,7 @@
 import type { NotificationSender } from '@dlt/domain/notificationGateway';
 import type { Logger } from 'pino';
 import type { Db } from '../db/database';
+import { lostARace } from '../db/failures';
 import type { Region } from '../region/region';
 import type { Clock } from './clock';
 import type { Issuer } from './issuer';
@@ -27,8 +28,26 @@ export interface Tx extends Context {
   afterCommit(effect: Effect): void;
 }
 
-/** Runs `work` atomically. Inside another transaction it is a savepoint. */
+const MAX_TRIES = 4;
+
+/**
+ * Runs `work` atomically, and again if it loses a deadlock, so whatever it does outside the
+ * database belongs in `afterCommit`. Inside another transaction it is a savepoint.
+ */
 export async function transaction<Result>(
+  ctx: Context | Tx,
+  work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await attempt(ctx, work);
+    } catch (error) {
+      if ('afterCommit' in ctx || tries === MAX_TRIES || !lostARace(error)) throw error;
+    }
+  }
+}
+
+async function attempt<Result>(
   ctx: Context | Tx,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {

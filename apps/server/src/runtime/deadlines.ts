@@ -1,7 +1,13 @@
-import { plus } from '@dlt/domain/time';
-import { eq, getTableColumns, lt, lte, sql } from 'drizzle-orm';
+import { plus, SECOND } from '@dlt/domain/time';
+import { and, eq, getTableColumns, getTableName, lt, lte, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { isDatabaseAway } from '../db/failures';
 import { transaction, type Context, type Tx } from './context';
+
+const RETRY_DELAY = 10 * SECOND;
+
+/** One row's timer failed, and has been set again for a little later. */
+export class Postponed extends Error {}
 
 /** A timer that is a column, so that it survives a restart and fires once across processes. */
 export interface Deadline {
@@ -25,29 +31,44 @@ export function deadline<Table extends PgTable>(
   const [keyField, key] = Object.entries(columns).find(([, { primary }]) => primary) ?? [];
   if (!column || !keyField || !key) throw new Error('A deadline needs a one-column primary key');
 
+  const isDue = ({ clock }: Context): SQL => lte(column, clock.now());
+
   return {
     column,
-    fireNext: (ctx) =>
-      transaction(ctx, async (tx) => {
-        const [row] = await tx.db
-          .select()
-          .from(anyTable)
-          .where(lte(column, tx.clock.now()))
-          .orderBy(column)
-          .limit(1)
-          .for('no key update', { skipLocked: true });
-        if (!row) return false;
-        await tx.db
+    async fireNext(ctx) {
+      let thisRow: SQL | undefined;
+      try {
+        return await transaction(ctx, async (tx) => {
+          const [row] = await tx.db
+            .select()
+            .from(anyTable)
+            .where(isDue(tx))
+            .orderBy(column)
+            .limit(1)
+            .for('no key update', { skipLocked: true });
+          if (!row) return false;
+          thisRow = eq(key, row[keyField]);
+          await tx.db
+            .update(anyTable)
+            .set({ [field]: null })
+            .where(thisRow);
+          await fire(tx, row);
+          return true;
+        });
+      } catch (cause) {
+        if (!thisRow || isDatabaseAway(cause)) throw cause;
+        // Left as the earliest, it would be picked every time and no other row would fire.
+        await ctx.db
           .update(anyTable)
-          .set({ [field]: null })
-          .where(eq(key, row[keyField]));
-        await fire(tx, row);
-        return true;
-      }),
+          .set({ [field]: plus(ctx.clock.now(), RETRY_DELAY) })
+          .where(and(thisRow, isDue(ctx)));
+        throw new Postponed(`The timer ${getTableName(anyTable)}.${field} failed`, { cause });
+      }
+    },
   };
 }
 
-export interface Pending {
+interface Pending {
   deadline: Deadline;
   dueAt: Date;
 }

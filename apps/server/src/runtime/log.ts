@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Level, type Logger } from 'pino';
+import { pino, type DestinationStream, type Logger } from 'pino';
 
 /** Database errors repeat the values they were given, so only their shape is kept. */
 function messageOf(error: Error): string {
@@ -23,6 +23,6 @@ function describeError(error: unknown): object {
 }
 
 /** JSON lines that hold no token, position, address or phone number. */
-export function createLog(level: Level, to: DestinationStream = process.stderr): Logger {
-  return pino({ level, serializers: { err: describeError } }, to);
+export function createLog(to: DestinationStream = process.stderr): Logger {
+  return pino({ serializers: { err: describeError } }, to);
 }

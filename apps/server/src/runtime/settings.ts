@@ -20,16 +20,46 @@ const secureUrl = z.url({ abort: true, protocol: /^https?$/ }).refine((url) => {
   return protocol === 'https:' || THIS_MACHINE.includes(hostname);
 }, 'Must start with https://, unless it is on this machine.');
 
-const issuer = z.strictObject({
-  url: secureUrl,
-  clientId: z.string().trim().min(1),
-  clientSecret: z.string().min(1).optional(),
-});
+const issuer = z.strictObject(
+  {
+    url: secureUrl,
+    clientId: z.string().trim().min(1),
+    clientSecret: z.string().min(1).optional(),
+  },
+  'Give the "url" and "clientId" of your OpenID Connect issuer.',
+);
 export type IssuerSettings = z.output<typeof issuer>;
+
+interface Limits {
+  /** For each account. */
+  requestsPerMinute: number;
+  /** For each network address. */
+  signedOutRequestsPerMinute: number;
+  /** For each account. */
+  waitingPolls: number;
+}
+
+export const limits = (usual: Limits): z.ZodPrefault<z.ZodType<Limits>> => {
+  const limit = z.int().min(1);
+  return z
+    .strictObject({
+      requestsPerMinute: limit.default(usual.requestsPerMinute),
+      signedOutRequestsPerMinute: limit.default(usual.signedOutRequestsPerMinute),
+      waitingPolls: limit.default(usual.waitingPolls),
+    })
+    .prefault({});
+};
+
+const proxy = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'Must be an IP address, or a range such as 10.0.0.0/8.',
+);
 
 export const settingsFile = z.strictObject({
   publicUrl: secureUrl.transform((url) => new URL(url).origin).optional(),
   issuer: issuer.optional(),
+  trustedProxies: z.array(proxy).default([]),
+  limits: limits({ requestsPerMinute: 600, signedOutRequestsPerMinute: 6000, waitingPolls: 20 }),
   fares: z
     .strictObject({
       economy: rates(DEFAULT_FARES.economy),
@@ -42,3 +72,7 @@ export const settingsFile = z.strictObject({
 });
 
 export type Settings = z.output<typeof settingsFile>;
+
+/** The real service has no sign-in of its own. */
+export const serviceSettings = settingsFile.extend({ issuer });
+export type ServiceSettings = z.output<typeof serviceSettings>;

@@ -1,8 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
 import { between, latest, MINUTE, plus } from '@dlt/domain/time';
 import type { SettableClock } from './clock';
 import type { Context } from './context';
-import { pendingDeadlines, type Chore, type Deadline } from './deadlines';
+import { pendingDeadlines, Postponed, type Chore, type Deadline } from './deadlines';
+import { repeat } from './repeat';
 
 export interface Schedule {
   deadlines: Deadline[];
@@ -14,8 +14,8 @@ const CHORE_INTERVAL = MINUTE;
 
 /** Fires deadlines as they pass, and does the chores. */
 export class Sweeper {
-  private running = false;
-  private timer?: NodeJS.Timeout;
+  private stopping = false;
+  private stopRepeating?: () => Promise<void>;
   private lastTurn: Promise<unknown> = Promise.resolve();
   private choresDoneAt = new Date(0);
 
@@ -25,17 +25,14 @@ export class Sweeper {
   ) {}
 
   start(): void {
-    this.running = true;
-    this.timer = setTimeout(async () => {
-      await this.inTurn(() => this.sweep()).catch(this.report);
-      if (this.running) this.timer?.refresh();
-    }, SWEEP_INTERVAL);
+    this.stopRepeating = repeat(SWEEP_INTERVAL, () =>
+      this.inTurn(() => this.sweep()).catch(this.report),
+    );
   }
 
   async stop(): Promise<void> {
-    this.running = false;
-    clearTimeout(this.timer);
-    await this.lastTurn;
+    this.stopping = true;
+    await this.stopRepeating?.();
   }
 
   /** Puts the context's clock forward between two sweeps, and answers with the new time. */
@@ -54,12 +51,22 @@ export class Sweeper {
     return turn;
   }
 
+  private async drain(deadline: Deadline): Promise<void> {
+    while (!this.stopping) {
+      try {
+        if (!(await deadline.fireNext(this.ctx))) return;
+      } catch (error) {
+        if (!(error instanceof Postponed)) throw error;
+        this.report(error);
+      }
+    }
+  }
+
   private async sweep(): Promise<void> {
     const { ctx, schedule } = this;
     for (const { deadline, dueAt } of await pendingDeadlines(ctx, schedule.deadlines)) {
       if (dueAt > ctx.clock.now()) break;
-      // The embedded database blocks the event loop, so let requests in between rows.
-      while (this.running && (await deadline.fireNext(ctx))) await setImmediate();
+      await this.drain(deadline);
     }
     if (between(this.choresDoneAt, ctx.clock.now()) < CHORE_INTERVAL) return;
     this.choresDoneAt = ctx.clock.now();
@@ -78,7 +85,6 @@ export async function advanceTo(
     if (!next || next.dueAt > target) break;
     ctx.clock.set(latest(ctx.clock.now(), next.dueAt));
     await next.deadline.fireNext(ctx);
-    await setImmediate();
   }
   ctx.clock.set(target);
   for (const chore of chores) await chore(ctx);

@@ -5,8 +5,20 @@ export type Topic = `${'trip' | 'family-link' | 'offers' | 'inbox'}:${string}`;
 export class Wakeups {
   private readonly listeners = new Map<Topic, Set<() => void>>();
 
+  /** Set where other processes share the database. */
+  tellOthers?: (topic: Topic) => void;
+
   wake(topic: Topic): void {
+    this.wakeHere(topic);
+    this.tellOthers?.(topic);
+  }
+
+  wakeHere(topic: Topic): void {
     this.listeners.get(topic)?.forEach((listener) => listener());
+  }
+
+  wakeAllHere(): void {
+    for (const topic of this.listeners.keys()) this.wakeHere(topic);
   }
 
   /** Returns the function that stops listening. */

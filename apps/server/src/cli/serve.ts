@@ -1,0 +1,65 @@
+import cluster from 'node:cluster';
+import { isPostgresUrl } from '../db/location';
+import { discover, openIdIssuer, returnAddressesAt } from '../features/signIn/openId';
+import { recordMetrics, serveMetrics } from '../http/metrics';
+import { realClock } from '../runtime/clock';
+import { serviceSettings, type IssuerSettings, type ServiceSettings } from '../runtime/settings';
+import { SetupError } from '../runtime/setupError';
+import { askedToStop, readyUntilStopped } from './lifetime';
+import type { ServerOptions } from './options';
+import { assembleServer } from './server';
+import { readSettings } from './settingsFile';
+import { claimSite, type Site } from './site';
+import { orderFromPrimary, runWorkers, workerMetrics } from './workers';
+
+interface ServeOptions extends Required<ServerOptions> {
+  workers: number;
+  metricsPort?: number;
+}
+
+/** All that a process needs in order to serve, as the primary checked it. */
+interface Order {
+  options: ServeOptions;
+  settings: ServiceSettings;
+  site: Site;
+}
+
+async function serve(
+  { options, settings, site }: Order,
+  meanwhile: () => Promise<void>,
+): Promise<void> {
+  const issuer = openIdIssuer(settings.issuer, returnAddressesAt(site.origins));
+  const { app, run } = await assembleServer('serve', options, {
+    clock: realClock,
+    settings,
+    issuer,
+  });
+  if (options.metricsPort) recordMetrics(app);
+  await run(site, meanwhile);
+}
+
+/** Only a warning: rides must go on through a restart while the issuer is down. */
+async function tryIssuer(issuer: IssuerSettings): Promise<void> {
+  await discover(issuer).catch(({ message }: Error) =>
+    console.error(
+      `issuer.url: ${issuer.url} does not answer as an OpenID Connect issuer (${message}). Nobody can sign in until it does.`,
+    ),
+  );
+}
+
+export async function runService(options: ServeOptions): Promise<void> {
+  if (cluster.isWorker) return serve(orderFromPrimary<Order>(), askedToStop);
+
+  const { workers, metricsPort, database } = options;
+  const settings = await readSettings(serviceSettings, options.settings);
+  if (workers > 1 && !isPostgresUrl(database)) {
+    throw new SetupError('--workers needs PostgreSQL. Give --database a postgres:// URL.');
+  }
+  const site = await claimSite(options, settings.publicUrl);
+  await tryIssuer(settings.issuer);
+
+  const order = { options, settings, site };
+  const ready = (): Promise<void> => readyUntilStopped('The service', site.address);
+  if (metricsPort) await serveMetrics(metricsPort, workers > 1 ? workerMetrics : undefined);
+  await (workers > 1 ? runWorkers(workers, order, ready) : serve(order, ready));
+}

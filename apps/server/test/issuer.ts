@@ -1,0 +1,48 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import Fastify from 'fastify';
+import { exportJWK, generateKeyPair, SignJWT } from 'jose';
+import { sampleRegion } from '../src/region/region';
+import { writeRegionFile } from '../src/region/regionFile';
+import { SAMPLE_FACTS } from '../src/region/sample/plan';
+
+/** Lends an issuer that publishes its key, and signs whatever claims a test asks for. */
+export async function withIssuer(use) {
+  const { privateKey, publicKey } = await generateKeyPair('RS256');
+  const app = Fastify();
+  const issuer = {
+    down: false,
+    settings: { clientId: 'our-app' },
+    idToken: (claims, key = privateKey) =>
+      new SignJWT({
+        iss: url,
+        aud: 'our-app',
+        sub: 'someone',
+        exp: Date.now() / 1000 + 600,
+        ...claims,
+      })
+        .setProtectedHeader({ alg: 'RS256' })
+        .sign(key),
+  };
+  app.addHook('onRequest', async (_request, reply) => {
+    if (issuer.down) await reply.code(502).send();
+  });
+  app.get('/keys', async () => ({ keys: [await exportJWK(publicKey)] }));
+  app.get('/.well-known/openid-configuration', () => ({
+    issuer: url,
+    jwks_uri: `${url}/keys`,
+    authorization_endpoint: `${url}/authorize`,
+  }));
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  issuer.settings.url = url;
+  await use(issuer);
+  await app.close();
+}
+
+/** Writes the two files that `serve` needs, and answers with the options that name them. */
+export async function serveOptions(folder, issuer) {
+  const [region, settings] = [join(folder, 'town.region'), join(folder, 'settings.json')];
+  await writeRegionFile(region, { facts: SAMPLE_FACTS, content: (await sampleRegion()).content() });
+  await writeFile(settings, JSON.stringify({ issuer: issuer.settings }));
+  return ['--region', region, '--settings', settings];
+}
