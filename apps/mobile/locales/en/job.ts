@@ -1,4 +1,12 @@
 export const job = {
+  title: 'Job',
+  openDashboard: 'Open the Dashboard',
+  map: {
+    me: 'Map of where you are',
+    job: 'Map of this job',
+    withCustomer: 'Map of this job, showing where the customer is waiting',
+    run: "Map of today's stops",
+  },
   pickup: 'Pickup',
   dropOff: 'Drop-off',
   presence: {
@@ -8,12 +16,13 @@ export const job = {
     youAreOffline: 'You are offline',
     offlineHelp: 'Go online to get ride offers near you.',
     goOnline: 'Go online',
-    youAreOnline: 'Waiting for offers',
-    onlineHelp: 'Rides within {{km}} km go to the nearest driver first.',
-    locating: 'Finding your position…',
+    waiting: 'Waiting for offers',
+    waitingHelp: 'Rides within {{km}} km go to the nearest driver first.',
+    stillOffline: 'You are still offline',
     notReceiving: 'Not receiving offers',
     why: {
       silent: 'Your position is not reaching us. Check your signal and keep the app open.',
+      no_fix: 'Your phone cannot find its position. Check that location is on.',
       not_sharing: 'We have you as offline. Switch to Offline, then Online again.',
       null_island: 'Your phone has not found where it is yet. Try under open sky.',
       poor_accuracy: 'Your position is too rough. Turn on precise location, or try under open sky.',
@@ -21,11 +30,7 @@ export const job = {
       impossible_jump: 'Your position jumped. Offers start again once it settles.',
     },
   },
-  needsLocation: {
-    title: 'Location is off',
-    online: 'You stay Offline until we can see where you are.',
-    setOff: 'Your learner follows your car to the pickup, so setting off needs your location.',
-  },
+  cannotSetOff: 'You cannot set off yet',
   takings: { today: 'Cash today', week: 'This week', rides: 'Rides today' },
   offer: {
     title: 'New ride offer',
@@ -48,13 +53,10 @@ export const job = {
   navigate: 'Navigate',
   noNavigationApp: 'This device has no navigation app to open.',
   call: 'Call',
-  note: 'Note',
   estimate: 'About {{amount}}',
-  waiting: 'Waiting {{time}}',
-  noShowFrom: 'No-show from {{time}}',
+  waiting: 'Waiting for {{count}} min',
   timeLeft: '{{count}} min left',
   timeUp: 'Time is up',
-  customerOnMap: 'The dot on the map shows where they are waiting.',
   undoSetOff: 'Undo En route',
   early: {
     title: 'Set off already?',
@@ -63,6 +65,7 @@ export const job = {
     confirm: 'Set off now',
   },
   noShow: {
+    from: 'No-show from {{time}}',
     report: 'Report a no-show',
     title: 'Nobody came?',
     message: 'This cancels the booking and tells the customer. Try calling them first.',
@@ -72,6 +75,8 @@ export const job = {
     title: 'Pickup code',
     message:
       'Ask the customer for the {{digits}} digits on their phone. They can also confirm the pickup there.',
+    locked:
+      'Too many wrong codes. Ask the customer to confirm the pickup on their phone, then tap Start.',
     field: 'Code',
     start: 'Start',
   },
@@ -101,8 +106,7 @@ export const job = {
     title: 'Today',
     empty: 'No lessons today.',
     openDiary: 'Open the diary',
-    drive: '{{count}} min drive',
-    leaveBy: 'leave by {{time}}',
+    drive: '{{count}} min drive · leave by {{time}}',
     privateEntry: 'Private',
     requests_one: '{{count}} request is waiting',
     requests_other: '{{count}} requests are waiting',

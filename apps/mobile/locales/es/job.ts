@@ -1,6 +1,14 @@
 import type * as en from '../en';
 
 export const job: typeof en.job = {
+  title: 'Servicio',
+  openDashboard: 'Abrir el panel',
+  map: {
+    me: 'Mapa de dónde estás',
+    job: 'Mapa de este servicio',
+    withCustomer: 'Mapa de este servicio, con el lugar donde espera el cliente',
+    run: 'Mapa de las paradas de hoy',
+  },
   pickup: 'Recogida',
   dropOff: 'Destino',
   presence: {
@@ -10,12 +18,13 @@ export const job: typeof en.job = {
     youAreOffline: 'Estás inactivo',
     offlineHelp: 'Actívate para recibir ofertas de viajes cercanos.',
     goOnline: 'Activarme',
-    youAreOnline: 'Esperando ofertas',
-    onlineHelp: 'Los viajes a menos de {{km}} km se ofrecen primero al conductor más cercano.',
-    locating: 'Buscando tu posición…',
+    waiting: 'Esperando ofertas',
+    waitingHelp: 'Los viajes a menos de {{km}} km se ofrecen primero al conductor más cercano.',
+    stillOffline: 'Sigues inactivo',
     notReceiving: 'No recibes ofertas',
     why: {
       silent: 'No nos llega tu posición. Revisa la cobertura y deja la app abierta.',
+      no_fix: 'Tu teléfono no encuentra su posición. Comprueba que la ubicación está activada.',
       not_sharing: 'Nos constas como inactivo. Cambia a Inactivo y de nuevo a Activo.',
       null_island: 'Tu teléfono aún no sabe dónde está. Prueba a cielo abierto.',
       poor_accuracy:
@@ -24,12 +33,7 @@ export const job: typeof en.job = {
       impossible_jump: 'Tu posición ha dado un salto. Las ofertas volverán cuando se estabilice.',
     },
   },
-  needsLocation: {
-    title: 'Ubicación desactivada',
-    online: 'Seguirás inactivo hasta que podamos ver dónde estás.',
-    setOff:
-      'Tu alumno sigue tu coche hasta la recogida, así que para salir hace falta tu ubicación.',
-  },
+  cannotSetOff: 'Aún no puedes salir',
   takings: { today: 'Efectivo hoy', week: 'Esta semana', rides: 'Viajes hoy' },
   offer: {
     title: 'Nueva oferta de viaje',
@@ -52,13 +56,10 @@ export const job: typeof en.job = {
   navigate: 'Navegar',
   noNavigationApp: 'Este dispositivo no tiene ninguna app de navegación.',
   call: 'Llamar',
-  note: 'Nota',
   estimate: 'Unos {{amount}}',
-  waiting: 'Esperando {{time}}',
-  noShowFrom: 'Ausencia desde las {{time}}',
+  waiting: 'Llevas {{count}} min esperando',
   timeLeft: 'Quedan {{count}} min',
   timeUp: 'Se acabó el tiempo',
-  customerOnMap: 'El punto del mapa indica dónde te espera.',
   undoSetOff: 'Deshacer En camino',
   early: {
     title: '¿Sales ya?',
@@ -66,6 +67,7 @@ export const job: typeof en.job = {
     confirm: 'Salir ahora',
   },
   noShow: {
+    from: 'Ausencia desde las {{time}}',
     report: 'Indicar ausencia',
     title: '¿No ha venido nadie?',
     message: 'Se cancela la reserva y se avisa al cliente. Prueba a llamarle antes.',
@@ -75,6 +77,8 @@ export const job: typeof en.job = {
     title: 'Código de recogida',
     message:
       'Pide al cliente los {{digits}} dígitos que ve en su teléfono. También puede confirmar ahí la recogida.',
+    locked:
+      'Demasiados códigos erróneos. Pide al cliente que confirme la recogida en su teléfono y pulsa Iniciar.',
     field: 'Código',
     start: 'Iniciar',
   },
@@ -104,8 +108,7 @@ export const job: typeof en.job = {
     title: 'Hoy',
     empty: 'Hoy no tienes clases.',
     openDiary: 'Abrir la agenda',
-    drive: '{{count}} min en coche',
-    leaveBy: 'sal antes de las {{time}}',
+    drive: '{{count}} min en coche · sal antes de las {{time}}',
     privateEntry: 'Privado',
     requests_one: 'Tienes {{count}} solicitud pendiente',
     requests_other: 'Tienes {{count}} solicitudes pendientes',

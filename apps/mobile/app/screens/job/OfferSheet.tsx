@@ -1,6 +1,5 @@
 import type { Offer } from '@dlt/domain/contract/rides';
 import { between, SECOND } from '@dlt/domain/time';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
@@ -16,11 +15,12 @@ import { useFormats } from '@/hooks/useFormats';
 import { useNow } from '@/hooks/useNow';
 import { useAcceptOfferMutation, useDeclineOfferMutation } from '@/store/offers';
 import { Countdown } from './Countdown';
+import { useShowDashboard } from './useShowDashboard';
 
 export function OfferSheet({ offer }: { offer: Offer }): ReactNode {
   const { t } = useTranslation();
   const { money } = useFormats();
-  const { navigate } = useNavigation();
+  const showDashboard = useShowDashboard();
   const [acceptOffer, accepting] = useAcceptOfferMutation();
   const [declineOffer, declining] = useDeclineOfferMutation();
   const secondsLeft = Math.ceil(between(useNow(SECOND), new Date(offer.expiresAt)) / SECOND);
@@ -29,7 +29,7 @@ export function OfferSheet({ offer }: { offer: Offer }): ReactNode {
 
   function showJob(): void {
     haptics.success();
-    navigate('Tabs', { screen: 'Dashboard' }, { pop: true });
+    showDashboard();
   }
   const accept = (): unknown => acceptOffer(thisOffer).unwrap().then(showJob, announceFailure);
   const decline = (): unknown => declineOffer(thisOffer).unwrap().catch(announceFailure);

@@ -1,0 +1,37 @@
+import type { CashRecord } from '@dlt/domain/contract/cash';
+import type { Trip } from '@dlt/domain/contract/trips';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { announce } from '@/components/Banner';
+import { CashSheet } from '@/components/CashSheet';
+import type { SheetProps } from '@/components/Sheet';
+import { useFormats } from '@/hooks/useFormats';
+import { useMove } from './useMove';
+import { useShowDashboard } from './useShowDashboard';
+
+export function CompletionSheet({
+  trip,
+  ...sheet
+}: { trip: Trip } & Pick<SheetProps, 'open' | 'onClose'>): ReactNode {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const move = useMove(trip);
+  const showDashboard = useShowDashboard();
+
+  async function complete(cash: CashRecord): Promise<void> {
+    await move({ status: 'completed', ...cash });
+    announce({ message: t('job.cash.recorded', { amount: money(cash.cashReceived) }) });
+    showDashboard();
+  }
+
+  return (
+    <CashSheet
+      {...sheet}
+      title={t('job.cash.title')}
+      amount={trip.kind === 'ride' ? trip.fareEstimate : trip.priceCash}
+      asksFare={trip.kind === 'ride'}
+      saveLabel={t(`job.cash.complete.${trip.kind}`)}
+      onSave={complete}
+    />
+  );
+}

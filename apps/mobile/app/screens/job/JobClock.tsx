@@ -1,0 +1,32 @@
+import type { Trip } from '@dlt/domain/contract/trips';
+import { between, MINUTE, SECOND } from '@dlt/domain/time';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '@/components/Text';
+import { useFormats } from '@/hooks/useFormats';
+import { useNow } from '@/hooks/useNow';
+import { endOf } from '@/utils/trips';
+
+/** The time that matters at this step: when the lesson is, how long the wait has been, what is left. */
+export function JobClock({ trip }: { trip: Trip }): ReactNode {
+  const { t } = useTranslation();
+  const { dayAndTime, time } = useFormats();
+  const now = useNow(SECOND);
+
+  function reading(): string | null {
+    if (trip.status === 'arrived' && trip.arrivedAt) {
+      const waited = Math.max(0, between(new Date(trip.arrivedAt), now));
+      return t('job.waiting', { count: Math.floor(waited / MINUTE) });
+    }
+    if (trip.kind === 'ride') return null;
+    if (!trip.startedAt) return `${dayAndTime(trip.start)}–${time(endOf(trip))}`;
+    const count = Math.round(between(now, endOf({ ...trip, start: trip.startedAt })) / MINUTE);
+    return count > 0 ? t('job.timeLeft', { count }) : t('job.timeUp');
+  }
+
+  return (
+    <Text size="small" weight="medium">
+      {reading()}
+    </Text>
+  );
+}
