@@ -45,3 +45,30 @@ test("a learner is told of each step as the instructor's phone comes closer", as
   await tap(page, 'Back');
   await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
 });
+
+test("five tabs stay live on four of the browser's six connections", async ({ town, phone }) => {
+  const [learner, instructor] = [await town.customer(), await town.instructor()];
+  const { moveTo } = await bookLesson(town, learner, instructor, '2027-01-11T10:00:00Z');
+  const opener = await phone(learner, { path: 'inbox' });
+  await expect(opener.getByText('Nothing yet')).toBeVisible();
+  const waiting = new Set();
+  opener
+    .context()
+    .on('request', (request) => request.url().includes('wait=25') && waiting.add(request));
+  opener.context().on('requestfinished', (request) => waiting.delete(request));
+  await opener.goto(`${town.url}/health`);
+  waiting.clear();
+
+  const tabs = [];
+  while (tabs.length < 5) {
+    const opening = opener.waitForEvent('popup');
+    await opener.evaluate(() => void window.open('/app/inbox'));
+    tabs.push(await opening);
+    await expect(tabs.at(-1).getByText('Nothing yet')).toBeVisible();
+  }
+  await expect.poll(() => waiting.size).toBe(4);
+
+  await moveTo('confirmed');
+  for (const tab of tabs)
+    await expect(tab.getByRole('button', { name: 'Unread' })).toContainText('Lesson confirmed');
+});

@@ -8,6 +8,7 @@ import type {
   EndpointBuilder,
 } from '@reduxjs/toolkit/query';
 import { callApi, REQUEST_TIMEOUT } from '@/config/http';
+import { takePollTurn } from '@/config/pollTurns';
 import { session } from '@/config/session';
 import { failureOf, isFinal } from '@/utils/failure';
 import { api, type SendRequest, type Tag } from './api';
@@ -102,10 +103,12 @@ export function readLive<Name extends EndpointName>(
       while (!unwatched.signal.aborted && session.get() === watcher) {
         const { data, error } = getCacheEntry();
         try {
-          const reply = await callApi(name, withQuery(arg, { after: cursorOf(data), wait }), {
-            signal: unwatched.signal,
-            timeout: wait * SECOND + REQUEST_TIMEOUT,
-          });
+          const reply = await takePollTurn((mayWait) =>
+            callApi(name, withQuery(arg, { after: cursorOf(data), wait: mayWait ? wait : 0 }), {
+              signal: unwatched.signal,
+              timeout: wait * SECOND + REQUEST_TIMEOUT,
+            }),
+          );
           updateCachedData(() => reply);
           if (data && !error) continue;
           fetchAfresh();

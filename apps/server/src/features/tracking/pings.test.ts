@@ -3,6 +3,8 @@ import { expect } from 'vitest';
 import { test } from '../../../test/town';
 import { carOnItsWay, pingFrom } from '../../../test/tracking';
 import { positions } from '../../db/schema/tracking';
+import { tokenHashOf } from '../../http/gate';
+import { receivePing } from './pings';
 
 test('a fix that arrives after a newer one leaves the newer in place', async ({ town }) => {
   const { ping, look } = await carOnItsWay(town);
@@ -85,6 +87,25 @@ test('pings that share a batch are judged in turn, each for its own sender', asy
     { position: { lat: town.place(2, 0).lat }, etaMin: 5 },
     { position: { lat: town.place(1, 0).lat }, etaMin: 3 },
   ]);
+});
+
+test('of two processes that take pings from one phone at once, the newer fix wins', async ({
+  town,
+}) => {
+  const { provider, look } = await carOnItsWay(town);
+  const tokenHash = tokenHashOf({ headers: provider.headers });
+  const at = (seconds) => plus(town.now(), seconds * SECOND);
+  // Each context has batches of its own, as each process does.
+  const elsewhere = (seconds) =>
+    receivePing({ ...town.ctx }, { tokenHash, fix: { ...town.place(1, 0), at: at(seconds) } });
+
+  for (const pair of [
+    [5, 10],
+    [20, 15],
+  ]) {
+    await Promise.all(pair.map(elsewhere));
+    expect((await look()).position.at).toBe(at(Math.max(...pair)).toISOString());
+  }
 });
 
 test('a position is purged after 24 hours', async ({ town }) => {
