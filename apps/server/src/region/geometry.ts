@@ -30,9 +30,17 @@ export function boxAround(positions: Position[]): Box {
   return [west, south, east, north];
 }
 
-export const widened = ([west, south, east, north]: Box, km: number): Box => [
-  ...positionOf(offsetBy({ lat: south, lon: west }, -km, -km)),
-  ...positionOf(offsetBy({ lat: north, lon: east }, km, km)),
+export function widened([west, south, east, north]: Box, km: number): Box {
+  const low = positionOf(offsetBy({ lat: south, lon: west }, -km, -km));
+  const high = positionOf(offsetBy({ lat: north, lon: east }, km, km));
+  return [low[0], low[1], high[0], high[1]];
+}
+
+export const union = (a: Box, b: Box): Box => [
+  Math.min(a[0], b[0]),
+  Math.min(a[1], b[1]),
+  Math.max(a[2], b[2]),
+  Math.max(a[3], b[3]),
 ];
 
 export const overlap = (a: Box, b: Box): boolean =>

@@ -2,11 +2,11 @@ import { groupBy, memoize, minBy, partition, sortBy, uniq, uniqBy } from 'es-too
 import type { House, Landmark, MapFeature, Named, RegionContent, Street, Survey } from '../content';
 import {
   boxAround,
-  cornersOf,
   densified,
   kmBetween,
   middleOf,
   overlap,
+  union,
   widened,
   type Box,
   type Position,
@@ -21,6 +21,11 @@ const SAME_LANDMARK_GAP_KM = 0.25;
 const DISTRICT_REACH_KM = 1.5;
 const FRONTAGE_KM = 0.15;
 
+interface Group<Item> {
+  box: Box;
+  members: [Item, ...Item[]];
+}
+
 /** Groups the items that share a name and lie together: a town can have two Church Roads. */
 function gather<Item extends Named>(
   items: Item[],
@@ -29,16 +34,20 @@ function gather<Item extends Named>(
 ): [Item, ...Item[]][] {
   const keyOf = memoize(nameKey);
   return Object.values(groupBy(items, ({ name }) => keyOf(name))).flatMap((namesakes) => {
-    let groups: { box: Box; members: Item[] }[] = [];
+    const groups = new Set<Group<Item>>();
     for (const item of namesakes) {
-      const box = boxAround(positionsOf(item));
-      const reach = widened(box, gapKm);
-      const [near, far] = partition(groups, (group) => overlap(group.box, reach));
-      const boxes = [box, ...near.map((group) => group.box)];
-      const members = ([] as Item[]).concat(...near.map((group) => group.members), item);
-      groups = [...far, { box: boxAround(boxes.flatMap(cornersOf)), members }];
+      let joined: Group<Item> = { box: boxAround(positionsOf(item)), members: [item] };
+      const reach = widened(joined.box, gapKm);
+      for (const group of groups) {
+        if (!overlap(group.box, reach)) continue;
+        groups.delete(joined);
+        group.box = union(group.box, joined.box);
+        group.members.push(...joined.members);
+        joined = group;
+      }
+      groups.add(joined);
     }
-    return groups.map(({ members }) => members as [Item, ...Item[]]);
+    return [...groups].map(({ members }) => members);
   });
 }
 

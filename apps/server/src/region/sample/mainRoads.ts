@@ -2,11 +2,10 @@ import type { MapClass } from '@dlt/domain/mapLayers';
 import { closed } from '../geometry';
 import type { Dice } from './dice';
 import { RADIALS, RINGS } from './plan';
-import { curveThrough, FULL_TURN, metresBetween, moved, type Spot } from './plane';
+import { CENTRE, curveThrough, FULL_TURN, metresBetween, moved, type Spot } from './plane';
 
 export const ROAD_STEP_METRES = 25;
 
-const CENTRE: Spot = [0, 0];
 const COUNTRY_RADII = [4200, 6200];
 
 export interface Road {
@@ -31,8 +30,8 @@ export function layMainRoads(dice: Dice): Road[] {
   });
 
   const radials = spokes.flatMap(({ names, junctions }): Road[] => {
-    const [innerJunction = CENTRE] = junctions;
-    const line = curveThrough([CENTRE, ...junctions], ROAD_STEP_METRES);
+    const [, innerJunction = CENTRE] = junctions;
+    const line = curveThrough(junctions, ROAD_STEP_METRES);
     const [inner, outer] = splitAt(
       line,
       line.findIndex((at) => metresBetween(at, innerJunction) === 0),

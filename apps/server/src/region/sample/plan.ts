@@ -19,8 +19,8 @@ export const RIVER = {
   name: 'River Wend',
   // prettier-ignore
   knots: knots(
-    -6000, 1900, -4600, 1250, -3500, 1350, -2500, 750, -1750, 620, -1250, 120, -900, -330, -350, -400,
-    200, -330, 750, -520, 1150, -1000, 1250, -1750, 1750, -2450, 2100, -3300, 3000, -4200, 3500, -6000,
+    -6000, 1900, -4600, 1250, -3500, 1350, -2500, 750, -1950, 480, -1300, 230, -850, 0, -480, -130, -200, -330,
+    200, -320, 750, -460, 1330, -950, 1450, -1750, 1750, -2450, 2100, -3300, 3000, -4200, 3500, -6000,
   ),
 };
 
@@ -39,6 +39,7 @@ export const RADIALS: [inner: string, outer: string][] = [
 ];
 
 export const RINGS = [
+  { radius: 75, class: 'secondary', names: ['Market Square', 'Market Square'] },
   { radius: 640, class: 'secondary', names: ['Queensway', 'Kingsway'] },
   { radius: 1650, class: 'secondary', names: ['Victoria Avenue', 'Albert Avenue'] },
   { radius: 2900, class: 'primary', names: ['Northern Ring Road', 'Southern Ring Road'] },
@@ -50,7 +51,9 @@ export interface Area {
   radius: number;
 }
 
-export const TOWN_CENTRE: Area = { name: 'Old Town', at: [60, 260], radius: 1150 };
+export const TOWN_CENTRE: Area = { name: 'Old Town', at: [60, 330], radius: 1400 };
+
+export const MARKET_GREEN: Area = { name: 'Market Square', at: [0, 0], radius: 70 };
 
 export const DISTRICTS: Area[] = [
   TOWN_CENTRE,
@@ -64,11 +67,11 @@ export const DISTRICTS: Area[] = [
   { name: 'Wendside', at: [2200, -1600], radius: 750 },
   { name: 'Little Marlow', at: [-3200, -1700], radius: 560 },
   { name: 'Highcliffe', at: [-650, 3350], radius: 520 },
-  { name: 'Eastleigh', at: [3400, 150], radius: 500 },
-  { name: 'Fernhill', at: [-1000, -3200], radius: 620 },
+  { name: 'Eastleigh', at: [3450, -380], radius: 500 },
+  { name: 'Fernhill', at: [-600, -3250], radius: 520 },
 ];
 
-interface Site extends Area {
+export interface Site extends Area {
   land: MapClass<'land'>;
   class: Landmark['class'];
   category: string;
@@ -91,7 +94,7 @@ const school = site('institution', 'school', 'school');
 
 /** Places with grounds of their own. Each is put as near to its spot as the main roads allow. */
 export const SITES: Site[] = [
-  site('commercial', 'station', 'station')('Sample Town Station', [80, 810], 60),
+  site('commercial', 'station', 'station')('Sample Town Station', [-60, 860], 60),
   site('institution', 'hospital', 'hospital')('General Hospital', [-1050, -1750], 170),
   site('institution', 'test_centre', 'test centre')('Driving Test Centre', [2150, -750], 70),
   site('commercial', 'place', 'shopping centre')('Wharf Shopping Centre', [330, -150], 90),
@@ -100,13 +103,13 @@ export const SITES: Site[] = [
   site('institution', 'place', 'sports centre')('Westbrook Leisure Centre', [-1950, 100], 90),
   school('Sample Town College', [900, 350], 110),
   school('Northcote High School', [250, 2000], 140),
-  school("St Mary's Primary School", [50, -1150], 80),
+  school("St Mary's Primary School", [-380, -1050], 80),
   school('Westbrook Academy', [-2300, -500], 130),
   school('Thornby Primary School', [1850, 1600], 80),
   school('Southwell School', [450, -2250], 110),
   park('Jubilee Park', [-650, 850], 190),
   park('Castle Gardens', [330, 210], 85),
-  park('Riverside Park', [300, -950], 230),
+  park('Riverside Park', [400, -1050], 330),
   park('Abbey Meadows', [-1200, 1950], 210),
   park('Eastfield Common', [1750, 450], 200),
   park('Westbrook Green', [-1650, -1350], 210),

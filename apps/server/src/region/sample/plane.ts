@@ -4,6 +4,7 @@ import { closed, segmentsOf } from '../geometry';
 /** Metres east and north of the town's centre. Headings are radians anticlockwise from east. */
 export type Spot = [east: number, north: number];
 
+export const CENTRE: Spot = [0, 0];
 export const FULL_TURN = 2 * Math.PI;
 export const QUARTER_TURN = Math.PI / 2;
 export const SIDES = [1, -1] as const;
@@ -54,7 +55,8 @@ export function stationsAlong(line: Spot[], gapMetres: number): Station[] {
 }
 
 export function rectangle({ at, heading }: Station, length: number, depth: number): Spot[] {
-  const corner = (ahead: number, left: number): Spot =>
-    moved(moved(at, heading, (ahead * length) / 2), heading + QUARTER_TURN, (left * depth) / 2);
-  return closed([corner(1, 1), corner(-1, 1), corner(-1, -1), corner(1, -1)]);
+  const spread = Math.atan2(depth, length);
+  const reach = Math.sqrt(length ** 2 + depth ** 2) / 2;
+  const corners = [spread, Math.PI - spread, Math.PI + spread, -spread, spread];
+  return corners.map((angle) => moved(at, heading + angle, reach));
 }

@@ -4,6 +4,7 @@ import { Ground } from './ground';
 import type { Road } from './mainRoads';
 import { DISTRICTS, TOWN_CENTRE } from './plan';
 import {
+  CENTRE,
   metresBetween,
   moved,
   QUARTER_TURN,
@@ -13,10 +14,10 @@ import {
   type Spot,
 } from './plane';
 
-const FRONTAGE_METRES = 24;
+const FRONTAGE_METRES = 32;
 const SETBACK_METRES = 18;
-const ROAD_CLEARANCE_METRES = 12;
-const NEIGHBOUR_CLEARANCE_METRES = 16;
+const ROAD_CLEARANCE_METRES = 13;
+const NEIGHBOUR_CLEARANCE_METRES = 20;
 const SHOPPING_RADIUS_METRES = 620;
 const POSTCODE_LETTERS = 'ABDEFGHJLNPQRSTUWXYZ';
 
@@ -41,7 +42,7 @@ function postcodeOf({ line }: Road, serial: number): string {
 
 /** Lines each road with buildings: odd numbers on the left, and even on the right. */
 export function layPlots(roads: Road[], canBuild: (at: Spot) => boolean, dice: Dice): Plot[] {
-  const ground = new Ground(4);
+  const ground = new Ground(5);
   for (const { line } of roads) ground.takeAlong(line, ROAD_CLEARANCE_METRES);
 
   const plots: Plot[] = [];
@@ -56,9 +57,9 @@ export function layPlots(roads: Road[], canBuild: (at: Spot) => boolean, dice: D
         ground.take(at, NEIGHBOUR_CLEARANCE_METRES);
 
         const outline =
-          Math.hypot(...at) < SHOPPING_RADIUS_METRES
-            ? rectangle({ at, heading }, dice.between(19, 23), dice.between(14, 20))
-            : rectangle({ at, heading }, dice.between(12, 19), dice.between(8, 12));
+          metresBetween(at, CENTRE) < SHOPPING_RADIUS_METRES
+            ? rectangle({ at, heading }, dice.between(25, 30), dice.between(14, 20))
+            : rectangle({ at, heading }, dice.between(15, 26), dice.between(8, 12));
         plots.push({ at, outline, number: String(number), street: road.name, postcode });
         number += 2;
       }

@@ -1,9 +1,9 @@
-import { sortBy } from 'es-toolkit';
 import type { Dice } from './dice';
 import { ROAD_STEP_METRES, type Road } from './mainRoads';
 import { streetNamer, type StreetForm } from './names';
-import { TOWN_CENTRE } from './plan';
+
 import {
+  CENTRE,
   headingTo,
   metresBetween,
   moved,
@@ -14,7 +14,8 @@ import {
 } from './plane';
 
 /** Room for two rows of houses with their gardens. */
-const CLEARANCE_METRES = 84;
+const CLEARANCE_METRES = 98;
+const OLD_TOWN = { radius: 900, clearance: 60 };
 const SHORTEST_STREET_STEPS = 4;
 /** The cosine of the sharpest bend that a street takes to meet another. */
 const STRAIGHT_ENOUGH = 0.55;
@@ -22,7 +23,7 @@ const STRAIGHT_ENOUGH = 0.55;
 /** Each wave branches from all the streets before it: long avenues first, closes last. */
 const WAVES = [
   { stepsApart: 15, steps: 34, crescents: 0 },
-  { stepsApart: 8, steps: 22, crescents: 0.3 },
+  { stepsApart: 8, steps: 22, crescents: 0.45 },
   { stepsApart: 4, steps: 16, crescents: 0.15 },
   { stepsApart: 4, steps: 9, crescents: 0.1 },
   { stepsApart: 3, steps: 5, crescents: 0 },
@@ -64,6 +65,8 @@ class Network {
   }
 }
 
+const isInOldTown = (at: Spot): boolean => metresBetween(at, CENTRE) < OLD_TOWN.radius;
+
 function turningsOff({ line }: Road, stepsApart: number, dice: Dice): Station[] {
   const turnings: Station[] = [];
   for (const side of SIDES) {
@@ -90,19 +93,22 @@ export function growSideStreets(
   /** Walks on until the ground runs out or another road is near, and joins that road if it can. */
   function trace(start: Station, steps: number, bend: number): { line: Spot[]; joins: boolean } {
     const line = [start.at];
+    const room = isInOldTown(start.at) ? OLD_TOWN.clearance : CLEARANCE_METRES;
     let { at, heading } = start;
     while (line.length <= steps) {
       const next = moved(at, heading, ROAD_STEP_METRES);
       if (!canBuild(next)) break;
       // For its first steps a street is bound to be near the one that it leaves.
-      const clearance = Math.min(CLEARANCE_METRES, 0.9 * metresBetween(next, start.at));
+      const clearance = Math.min(room, 0.9 * metresBetween(next, start.at));
       const met = network.nearest(next, clearance);
       if (met) {
-        const joins = Math.cos(headingTo(next, met) - heading) > STRAIGHT_ENOUGH;
-        return {
-          line: joins && line.length > SHORTEST_STREET_STEPS ? [...line, next, met] : line,
-          joins,
-        };
+        const onward = headingTo(next, met);
+        const joins =
+          line.length >= SHORTEST_STREET_STEPS &&
+          Math.cos(onward - heading) > STRAIGHT_ENOUGH &&
+          canBuild(moved(next, onward, clearance / 2)) &&
+          canBuild(met);
+        return { line: joins ? [...line, next, met] : line, joins };
       }
       line.push(next);
       at = next;
@@ -116,8 +122,8 @@ export function growSideStreets(
       .flatMap((road) => turningsOff(road, stepsApart, dice))
       .map((start) => ({ start, order: dice.between(0, 1) }));
 
-    for (const { start } of sortBy(turnings, ['order'])) {
-      const isCentral = metresBetween(start.at, TOWN_CENTRE.at) < TOWN_CENTRE.radius;
+    for (const { start } of turnings.sort((a, b) => a.order - b.order)) {
+      const isCentral = isInOldTown(start.at);
       const isCrescent = !isCentral && dice.chance(crescents);
       const gentleBend = dice.between(0, isCentral ? 0.015 : 0.06);
       const bend = dice.pick(SIDES) * (isCrescent ? dice.between(0.17, 0.26) : gentleBend);

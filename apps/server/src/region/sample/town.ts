@@ -1,66 +1,20 @@
-import { isWithin, offsetBy } from '@dlt/domain/geo';
+import { isWithin } from '@dlt/domain/geo';
 import { range, sortBy } from 'es-toolkit';
-import type { House, Landmark, MapFeature, MapKind, Survey } from '../content';
-import { closed, pointOf, positionOf, type Position } from '../geometry';
-import { seededDice, type Dice } from './dice';
+import type { House, Landmark, Survey } from '../content';
+import { pointOf } from '../geometry';
+import { seededDice } from './dice';
+import { covers, drawBuilding, drawn, drawRiver, drawSite, onEarth, outlineOf } from './drawing';
 import { Ground } from './ground';
 import { layMainRoads } from './mainRoads';
 import { CENTRAL_SHOPS, localShopsOf, type Shop } from './names';
-import { DISTRICTS, RAILWAY, RIVER, SAMPLE_FACTS, SITES, type Area } from './plan';
-import {
-  curveThrough,
-  FULL_TURN,
-  headingTo,
-  metresBetween,
-  moved,
-  QUARTER_TURN,
-  rectangle,
-  stationsAlong,
-  type Spot,
-} from './plane';
+import { DISTRICTS, MARKET_GREEN, RAILWAY, RIVER, SAMPLE_FACTS, SITES, type Area } from './plan';
+import { CENTRE, curveThrough, metresBetween, moved, type Spot } from './plane';
 import { layPlots, type Plot } from './plots';
 import { growSideStreets } from './sideStreets';
 
 const SEED = 7;
-const RIVER_HALF_WIDTH_METRES = 34;
 const SHOPPING_PARADE_METRES = 350;
 const DOORS_BETWEEN_SHOPS = 9;
-const SMALLEST_PARK_WITH_A_POND_METRES = 150;
-
-const onEarth = ([east, north]: Spot): Position =>
-  positionOf(offsetBy(SAMPLE_FACTS.centre, north / 1000, east / 1000));
-
-const drawn = (kind: MapKind, line: Spot[], name?: string): MapFeature => ({
-  name,
-  shape: [line.map(onEarth)],
-  ...kind,
-});
-
-/** How far an area's uneven edge is from its middle, in one direction. */
-function reachOf({ at, radius }: Area, heading: number): number {
-  return (
-    radius * (0.86 + 0.08 * Math.sin(2 * heading + at[0]) + 0.06 * Math.sin(5 * heading + at[1]))
-  );
-}
-
-function covers(area: Area, at: Spot): boolean {
-  const metres = metresBetween(area.at, at);
-  return metres < area.radius && metres < reachOf(area, headingTo(area.at, at));
-}
-
-function outlineOf(area: Area, corners = 60): Spot[] {
-  const headings = range(corners).map((corner) => (corner / corners) * FULL_TURN + area.at[0]);
-  return closed(headings.map((heading) => moved(area.at, heading, reachOf(area, heading))));
-}
-
-function banksOf(river: Spot[]): Spot[] {
-  const bank = (side: number): Spot[] =>
-    stationsAlong(river, 40).map(({ at, heading }, index) => {
-      const halfWidth = RIVER_HALF_WIDTH_METRES * (1 + 0.2 * Math.sin(index / 6 + side));
-      return moved(at, heading + side * QUARTER_TURN, halfWidth);
-    });
-  return closed([...bank(1), ...bank(-1).reverse()]);
-}
 
 /** Moves an area along a spiral to the first spot where it lies on free ground, and takes that. */
 function settle<Site extends Area>(site: Site, ground: Ground): Site {
@@ -69,30 +23,6 @@ function settle<Site extends Area>(site: Site, ground: Ground): Site {
   ground.take(settled.at, site.radius);
   return settled;
 }
-
-function drawSite(site: (typeof SITES)[number], dice: Dice): MapFeature[] {
-  const { at, radius } = site;
-  const land: MapKind = { layer: 'land', class: site.land };
-  const heading = dice.between(0, FULL_TURN);
-
-  if (site.class === 'park') {
-    const pond = outlineOf({ ...site, at: moved(at, heading, radius * 0.45), radius: radius / 4 });
-    const hasPond = site.land === 'park' && radius >= SMALLEST_PARK_WITH_A_POND_METRES;
-    return [
-      drawn(land, outlineOf(site, 14)),
-      ...(hasPond ? [drawn({ layer: 'water', class: 'inland' }, pond)] : []),
-    ];
-  }
-  const wings = [
-    rectangle({ at, heading }, radius * 0.6, radius * 0.25),
-    rectangle({ at: moved(at, heading, radius * 0.4), heading }, radius * 0.2, radius * 0.7),
-    rectangle({ at: moved(at, heading, -radius * 0.4), heading }, radius * 0.2, radius * 0.45),
-  ];
-  return [drawn(land, outlineOf(site, 7)), ...wings.map(drawBuilding)];
-}
-
-const drawBuilding = (outline: Spot[]): MapFeature =>
-  drawn({ layer: 'buildings', class: 'building' }, outline);
 
 const houseOn = ({ at, number, street, postcode }: Plot): House => ({
   at: onEarth(at),
@@ -136,7 +66,7 @@ export function surveySampleTown(): Survey {
   }
   for (const { line } of mainRoads) forSites.takeAlong(line, 30);
   const sites = SITES.map((site) => settle(site, forSites));
-  for (const { at, radius } of sites) forStreets.take(at, radius);
+  for (const { at, radius } of [...sites, MARKET_GREEN]) forStreets.take(at, radius);
 
   const canBuild = (at: Spot): boolean =>
     forStreets.isFree(at) && DISTRICTS.some((district) => covers(district, at));
@@ -147,8 +77,8 @@ export function surveySampleTown(): Survey {
     features: [
       ...DISTRICTS.map((area) => drawn({ layer: 'land', class: 'residential' }, outlineOf(area))),
       ...sites.flatMap((site) => drawSite(site, dice)),
-      drawn({ layer: 'water', class: 'inland' }, banksOf(river)),
-      drawn({ layer: 'waterways', class: 'river' }, river, RIVER.name),
+      drawn({ layer: 'land', class: 'park' }, outlineOf(MARKET_GREEN)),
+      ...drawRiver(river, RIVER.name),
       drawn({ layer: 'railways', class: 'rail' }, railway),
       ...roads.map((road) => drawn({ layer: 'streets', class: road.class }, road.line, road.name)),
       ...plots.map(({ outline }) => drawBuilding(outline)),
@@ -160,10 +90,10 @@ export function surveySampleTown(): Survey {
     })),
     houses: plots.map(houseOn),
     landmarks: [
-      landmarkOf({ name: SAMPLE_FACTS.name, at: [0, 0] }, 'town'),
+      landmarkOf({ name: SAMPLE_FACTS.name, at: CENTRE }, 'town'),
       ...DISTRICTS.map((district) => landmarkOf(district, 'district')),
       ...sites.map((site) => landmarkOf(site, site.class, site.category)),
-      ...openShops(CENTRAL_SHOPS, [0, 0], plots),
+      ...openShops(CENTRAL_SHOPS, CENTRE, plots),
       ...DISTRICTS.flatMap(({ name, at }) => openShops(localShopsOf(name), at, plots)),
     ],
   };
