@@ -52,8 +52,6 @@ export async function uploadPhoto(
   data.append('file', await formPartOf(uri));
   const { id } = await callApi('upload', undefined, {
     data,
-    // Left to itself, axios calls this body URL-encoded on Android, which then refuses to send it.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });

@@ -1,6 +1,5 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as picker from 'expo-image-picker';
-import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { http } from '@/config/http';
 import { pickPhoto, uploadPhoto } from '.';
 
@@ -14,6 +13,11 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('@/device/sessionVault');
+// As on a phone, React Native's FormData is in place before axios loads.
+jest.mock('axios', () => {
+  global.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
+  return jest.requireActual('axios');
+});
 
 function libraryHolds(size) {
   const saveAsync = async ({ format }) => ({ uri: `file:///small.${format}` });
@@ -54,7 +58,6 @@ test('the camera stays shut without permission', async () => {
 });
 
 test("a photo goes out as the phone's own multipart body, with progress", async () => {
-  global.FormData = NativeFormData;
   const adapter = jest.fn(async (config) => {
     config.onUploadProgress({ progress: 0.5 });
     return { config, status: 201, headers: {}, data: { id: 'upload-1' } };
@@ -63,8 +66,8 @@ test("a photo goes out as the phone's own multipart body, with progress", async 
   const onProgress = jest.fn();
 
   expect(await uploadPhoto('file:///small.jpeg', onProgress)).toBe('upload-1');
-  const [{ url, headers, data }] = adapter.mock.lastCall;
-  expect([url, headers['Content-Type']]).toEqual(['/uploads', 'multipart/form-data']);
+  const [{ url, data }] = adapter.mock.lastCall;
+  expect(url).toBe('/uploads');
   expect(data.getParts()).toMatchObject([{ fieldName: 'file', uri: 'file:///small.jpeg' }]);
   expect(onProgress).toHaveBeenCalledWith(0.5);
 });

@@ -1,6 +1,8 @@
 export const onboarding = {
   title: 'Your application',
   step: 'Step {{number}} of {{total}}',
+  incomplete: 'Mend the parts marked above to continue.',
+  nothingNew: 'Saved. Nothing here needs a new review.',
   previous: 'Previous',
   send: 'Send for review',
   discard: 'Discard the draft',
@@ -104,6 +106,8 @@ export const onboarding = {
   },
   renewal: {
     pending: 'Your changes are waiting for review',
+    drop: 'Drop these changes',
+    dropEffect: 'You keep the details that we verified earlier.',
     meanwhile: 'They count from the moment that we verify them.',
     rejected: 'Your changes were not accepted',
   },

@@ -43,6 +43,7 @@ export const operator = {
     changes_other: '{{count}} changes since the last review',
     duplicates_one: '{{count}} duplicate',
     duplicates_other: '{{count}} duplicates',
+    objection: 'Last turned down because',
     was: 'Was {{before}}',
     heldBy: '{{name}} is already verified with this.',
     openOther: 'Open their file',

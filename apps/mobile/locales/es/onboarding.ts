@@ -3,6 +3,8 @@ import type * as en from '../en';
 export const onboarding: typeof en.onboarding = {
   title: 'Tu solicitud',
   step: 'Paso {{number}} de {{total}}',
+  incomplete: 'Corrige lo marcado arriba para continuar.',
+  nothingNew: 'Guardado. No hay nada nuevo que revisar.',
   previous: 'Anterior',
   send: 'Enviar a revisión',
   discard: 'Descartar el borrador',
@@ -109,6 +111,8 @@ export const onboarding: typeof en.onboarding = {
   },
   renewal: {
     pending: 'Tus cambios están pendientes de revisión',
+    drop: 'Anular estos cambios',
+    dropEffect: 'Conservas los datos que ya habíamos verificado.',
     meanwhile: 'Se aplicarán en cuanto los verifiquemos.',
     rejected: 'No hemos aceptado tus cambios',
   },

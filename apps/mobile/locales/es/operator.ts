@@ -45,6 +45,7 @@ export const operator: typeof en.operator = {
     changes_other: '{{count}} cambios desde la última revisión',
     duplicates_one: '{{count}} duplicado',
     duplicates_other: '{{count}} duplicados',
+    objection: 'Motivo de la última negativa',
     was: 'Antes: {{before}}',
     heldBy: '{{name}} ya tiene este dato verificado.',
     openOther: 'Abrir su ficha',

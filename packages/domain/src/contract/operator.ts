@@ -69,9 +69,11 @@ const reviewForm = z.object({
 });
 export type ReviewForm = z.output<typeof reviewForm>;
 
+export const MAX_SEARCH_LENGTH = 100;
+
 const providerSearch = paging.extend({
   /** Part of a name or a plate. */
-  q: typedText(100).optional(),
+  q: typedText(MAX_SEARCH_LENGTH).optional(),
   show: z.enum(['all', 'expiring']).default('all'),
 });
 export type ProviderSearch = z.output<typeof providerSearch>;

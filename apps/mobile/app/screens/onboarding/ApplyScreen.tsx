@@ -2,9 +2,11 @@ import type { ProviderProfile } from '@dlt/domain/contract/providers';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { announce } from '@/components/Banner';
 import { Button, GlyphButton } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { FieldMessage } from '@/components/Form/Outline';
 import { Column, Row } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
@@ -36,10 +38,13 @@ function Steps({ provider, startAt }: { provider?: ProviderProfile; startAt?: St
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [discarding, setDiscarding] = useState(false);
-  const { control, steps, step, sending, open, proceed, discard } = useApplication(
+  const { control, steps, step, sending, faulty, open, proceed, discard } = useApplication(
     provider,
     startAt,
-    () => navigation.dispatch(StackActions.popTo('Standing')),
+    ({ application }) => {
+      if (!application) announce({ message: t('onboarding.nothingNew') });
+      navigation.dispatch(StackActions.popTo('Standing'));
+    },
   );
   const number = steps.indexOf(step) + 1;
   const previous = provider ? undefined : steps[number - 2];
@@ -60,22 +65,25 @@ function Steps({ provider, startAt }: { provider?: ProviderProfile; startAt?: St
         )
       }
       footer={
-        <Row wrap>
-          {previous && (
+        <>
+          {faulty && <FieldMessage error={t('onboarding.incomplete')} />}
+          <Row wrap>
+            {previous && (
+              <Button
+                variant="outlined"
+                label={t('onboarding.previous')}
+                onPress={() => open(previous)}
+              />
+            )}
             <Button
-              variant="outlined"
-              label={t('onboarding.previous')}
-              onPress={() => open(previous)}
+              grow
+              online={step === 'check'}
+              busy={sending}
+              label={t(step === 'check' ? 'onboarding.send' : 'common.continue')}
+              onPress={proceed}
             />
-          )}
-          <Button
-            grow
-            online={step === 'check'}
-            busy={sending}
-            label={t(step === 'check' ? 'onboarding.send' : 'common.continue')}
-            onPress={proceed}
-          />
-        </Row>
+          </Row>
+        </>
       }
     >
       {!provider && (

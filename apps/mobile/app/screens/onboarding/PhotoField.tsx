@@ -3,12 +3,13 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { FieldMessage } from '@/components/Form/Outline';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Photo } from '@/components/Photo';
+import { Tappable } from '@/components/Tappable';
 import { PHOTO_ICONS } from '@/constants/photoIcons';
 import { colours, radii } from '@/constants/theme';
 import { pickPhoto, uploadPhoto, type PickProblem } from '@/device/photos';
@@ -50,19 +51,23 @@ export function PhotoField({ control, photo }: InApplication & { photo: PhotoKin
     if (picked.uri) await upload(picked.uri);
   }
 
+  const sending = outgoing !== undefined && !outgoing.failure;
   const missing =
     fieldState.invalid && (field.value ? fieldState.error?.message : t('onboarding.photo.missing'));
   const error =
     (problem && t(`onboarding.photo.${problem}`)) || (outgoing ? outgoing.failure : missing);
   const picture = {
-    alt: t(`onboarding.part.${photo}`),
+    alt: '',
     contentFit: photo === 'portrait' ? 'cover' : 'contain',
     style: StyleSheet.absoluteFill,
   } as const;
 
   return (
     <Column gap={8}>
-      <View
+      <Tappable
+        aria-label={t(`onboarding.part.${photo}`)}
+        disabled={sending}
+        onPress={() => pick('library')}
         style={[
           styles.frame,
           photo === 'portrait' && styles.round,
@@ -72,7 +77,7 @@ export function PhotoField({ control, photo }: InApplication & { photo: PhotoKin
         <Icon name={PHOTO_ICONS[photo]} size={48} colour={colours.faint} />
         {outgoing && <Image {...picture} source={outgoing.uri} cachePolicy="none" />}
         {field.value ? <Photo {...picture} path={`/uploads/${field.value}`} /> : null}
-      </View>
+      </Tappable>
       <FieldMessage error={error || undefined} />
       {outgoing?.failure ? (
         <Button
@@ -89,7 +94,7 @@ export function PhotoField({ control, photo }: InApplication & { photo: PhotoKin
           onPress={() => Linking.openSettings()}
         />
       )}
-      {outgoing && !outgoing.failure ? (
+      {sending ? (
         <ProgressBar label={t('onboarding.photo.sending')} done={outgoing.sent ?? 0} />
       ) : (
         <Row wrap>

@@ -15,8 +15,8 @@ type PhotoStepProps = InApplication & { photo: PhotoKind };
 export function PhotoStep(props: PhotoStepProps): ReactNode {
   return (
     <>
-      <TypedFields {...props} />
       <PhotoField {...props} />
+      <TypedFields {...props} />
     </>
   );
 }

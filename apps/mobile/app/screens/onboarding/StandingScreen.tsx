@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Callout } from '@/components/Callout';
 import { Card } from '@/components/Card';
 import { Empty } from '@/components/Empty';
 import { Icon } from '@/components/Icon';
@@ -18,12 +17,12 @@ import { STANDING_LOOKS } from '@/components/StandingBadge';
 import { Heading, Text } from '@/components/Text';
 import { PHOTO_ICONS } from '@/constants/photoIcons';
 import { radii, signals } from '@/constants/theme';
-import { useMe } from '@/hooks/useAccount';
 import { useFormats } from '@/hooks/useFormats';
 import { useStanding } from '@/hooks/useStanding';
 import { useToday } from '@/hooks/useToday';
 import { useGetMyProviderQuery } from '@/store/account';
 import { failureOf } from '@/utils/failure';
+import { ReviewNews } from './ReviewNews';
 
 interface OfProvider {
   provider: ProviderProfile;
@@ -48,7 +47,7 @@ export function StandingScreen(): ReactNode {
           {(provider) => (
             <>
               <Verdict provider={provider} />
-              <Review provider={provider} />
+              <ReviewNews provider={provider} />
               <Details provider={provider} />
             </>
           )}
@@ -74,31 +73,6 @@ function Verdict({ provider }: OfProvider): ReactNode {
         {message}
       </Text>
     </Column>
-  );
-}
-
-/** What the operator said, or what is yet to be reviewed. */
-function Review({ provider }: OfProvider): ReactNode {
-  const { t } = useTranslation();
-  const { name } = useMe();
-  const { application, status } = provider;
-  const verified = status === 'verified';
-
-  if (application?.reason) {
-    const title = t(verified ? 'onboarding.renewal.rejected' : 'onboarding.toMend');
-    return <Callout signal="warning" title={title} message={application.reason} />;
-  }
-  if (name !== (application?.credentials ?? provider).name)
-    return <Callout message={t('onboarding.newName')} />;
-  return (
-    verified &&
-    application && (
-      <Callout
-        {...STANDING_LOOKS.pending}
-        title={t('onboarding.renewal.pending')}
-        message={t('onboarding.renewal.meanwhile')}
-      />
-    )
   );
 }
 

@@ -27,6 +27,8 @@ interface ApplicationInProgress extends InApplication {
   steps: Step[];
   step: Step;
   sending: boolean;
+  /** A field of this step shows an error, perhaps out of view. */
+  faulty: boolean;
   open: (step: Step) => void;
   /** Moves on if this step is in order, and from the last one sends the application. */
   proceed: () => Promise<void>;
@@ -40,7 +42,7 @@ const BLANK: Unfinished = { kind: 'instructor', vehicle: { seats: 4 }, photos: {
 export function useApplication(
   provider: ProviderProfile | undefined,
   startAt: Step | undefined,
-  onSent: () => void,
+  onSent: (provider: ProviderProfile) => void,
 ): ApplicationInProgress {
   const { currency } = useRegion();
   const [apply, { isLoading: sending }] = useApplyMutation();
@@ -86,13 +88,13 @@ export function useApplication(
   }
 
   async function send(body: ApplicationForm): Promise<void> {
-    const { error } = await apply({ body });
-    if (error) {
+    const { data, error } = await apply({ body });
+    if (!data) {
       openFirstFault((field) => failureOf(error).field?.startsWith(field) ?? false);
       return form.showFailure(error);
     }
     store(undefined);
-    onSent();
+    onSent(data);
   }
 
   async function proceed(): Promise<void> {
@@ -110,5 +112,7 @@ export function useApplication(
     setSeenSummary(firstStep === 'check');
   }
 
-  return { control, steps, step, sending, open, proceed, discard: draft && discard };
+  const { errors } = form.formState;
+  const faulty = FIELDS_BY_STEP[step].some((field) => get(errors, field));
+  return { control, steps, step, sending, faulty, open, proceed, discard: draft && discard };
 }

@@ -2,6 +2,7 @@ import { dateAt } from '@dlt/domain/calendar';
 import type { LoggedDecision } from '@dlt/domain/contract/operator';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Callout } from '@/components/Callout';
 import { Empty } from '@/components/Empty';
 import { Column } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
@@ -43,6 +44,16 @@ export function DecisionHistory({ providerId }: { providerId: string }): ReactNo
         )
       }
     </Loaded>
+  );
+}
+
+/** Why they were last turned down, which says what to look at first. */
+export function LastObjection({ providerId }: { providerId: string }): ReactNode {
+  const { t } = useTranslation();
+  const latest = useListDecisionsQuery({ query: { providerId } }).currentData?.items[0];
+  if (!latest?.reason || latest.decision === 'verified') return null;
+  return (
+    <Callout icon="chatbox-outline" title={t('operator.file.objection')} message={latest.reason} />
   );
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { ChipChoice } from '@/components/Chip';
 import { Screen } from '@/components/Screen';
 import { GUTTER } from '@/constants/theme';
@@ -25,19 +25,25 @@ export function OperatorScreen({
 
   return (
     <Screen wide bleed title={t('shell.more.operator')}>
-      <View style={styles.sections}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.sections}
+      >
         <ChipChoice
           label={t('shell.more.operator')}
           options={SECTIONS.map((value) => ({ value, label: t(`operator.${value}.title`) }))}
           value={current}
           onChange={(section) => navigate('Operator', { section })}
         />
-      </View>
+      </ScrollView>
       <List />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
   sections: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4 },
 });

@@ -14,7 +14,7 @@ import { Heading, Text } from '@/components/Text';
 import { useFormats } from '@/hooks/useFormats';
 import { useToday } from '@/hooks/useToday';
 import { useGetProviderFileQuery } from '@/store/verification';
-import { DecisionHistory } from './DecisionLog';
+import { DecisionHistory, LastObjection } from './DecisionLog';
 import { Decisions } from './Decisions';
 import { Evidence } from './Evidence';
 
@@ -56,6 +56,7 @@ function OpenFile({ file }: { file: ProviderFile }): ReactNode {
       }
     >
       <Overview file={file} />
+      <LastObjection providerId={file.userId} />
       {photosFor(file.kind).map((photo) => (
         <Evidence key={photo} file={file} photo={photo} />
       ))}

@@ -1,4 +1,4 @@
-import type { ProviderSearch } from '@dlt/domain/contract/operator';
+import { MAX_SEARCH_LENGTH, type ProviderSearch } from '@dlt/domain/contract/operator';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,12 +24,13 @@ export function ProviderList(): ReactNode {
       query={query}
       keyOf={({ userId }) => userId}
       header={
-        <Row wrap style={styles.filters}>
+        <Row wrap gap={16}>
           <View style={styles.search}>
             <TextBox
               label={t('operator.providers.search')}
               value={q}
               onChangeText={setQ}
+              maxLength={MAX_SEARCH_LENGTH}
               autoCorrect={false}
               inputMode="search"
             />
@@ -64,7 +65,6 @@ export function ProviderList(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  filters: { columnGap: 32 },
   search: { flexGrow: 100, flexShrink: 1, flexBasis: 300 },
   expiring: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
 });
