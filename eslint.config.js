@@ -3,7 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'release/**'];
 
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const theApp = {
@@ -16,7 +16,14 @@ const theServer = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', 'apps/mobile/public/', 'data/', 'test-results/', 'playwright-report/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    'apps/mobile/public/',
+    'data/',
+    'test-results/',
+    'playwright-report/',
+  ]),
   {
     ignores: ['apps/mobile/**'],
     extends: [js.configs.recommended, typescript.configs.recommended],
@@ -63,6 +70,10 @@ export default defineConfig(
       group: ['**/demo/**', '**/cli/**'],
       message: 'The product works without the demo and the command line.',
     }),
+  },
+  {
+    files: ['scripts/*.js'],
+    languageOptions: { globals: { console: 'readonly', process: 'readonly', URL: 'readonly' } },
   },
   // Fixtures name what they need by destructuring, even when that is nothing.
   {

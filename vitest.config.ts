@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export const common = {
@@ -15,6 +16,7 @@ const NEED_POSTGRES = 'apps/server/**/*.pg.test.ts';
 export default defineConfig({
   test: {
     ...common,
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       { name: 'domain', include: ['packages/domain/src/**/*.test.ts'] },
       {
@@ -23,6 +25,7 @@ export default defineConfig({
         exclude: [NEED_POSTGRES],
       },
       { name: 'postgres', include: [NEED_POSTGRES] },
+      { name: 'release', include: ['release/*.test.ts'], testTimeout: 900_000 },
     ].map((test) => ({ extends: true, test })),
   },
 });

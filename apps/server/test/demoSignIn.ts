@@ -41,8 +41,11 @@ export async function chooseAccount(origin, choice, query = {}) {
   };
 }
 
-export async function demoSession(server, choice) {
+export async function demoIdentityToken(server, choice) {
   const { grant } = await chooseAccount(server.url, choice);
-  const api = server.client();
-  return api.openSession({ body: await api.redeemCode({ body: grant }) });
+  return server.client().redeemCode({ body: grant });
+}
+
+export async function demoSession(server, choice) {
+  return server.client().openSession({ body: await demoIdentityToken(server, choice) });
 }

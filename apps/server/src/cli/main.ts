@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { id, instant } from '@dlt/domain/contract/values';
 import { program } from 'commander';
-import manifest from '../../package.json' with { type: 'json' };
+import manifest from '../../../../package.json' with { type: 'json' };
 import { RegionError } from '../region/regionError';
 import { SetupError } from '../runtime/setupError';
 import {

@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
 const DEADLOCK_OR_SERIALIZATION = /^(40P01|40001)$/;
+const FOREIGN_KEY_VIOLATION = '23503';
 const ABORTED_TRANSACTION = '25P02';
 /** SQL states for a lost connection, a shutdown and too many clients, then the socket's codes. */
 const AWAY_CODE = /^(08...|57P0.|53300|ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)$/;
@@ -20,6 +21,10 @@ export const lostARace = (error: unknown): boolean =>
 
 export const followsAFailedStatement = (error: unknown): boolean =>
   driverError(error).code === ABORTED_TRANSACTION;
+
+/** As when a request overlaps the deletion of an account that it names. */
+export const namesAMissingRow = (error: unknown): boolean =>
+  driverError(error).code === FOREIGN_KEY_VIOLATION;
 
 export function isDatabaseAway(error: unknown): boolean {
   const { code, message } = driverError(error);

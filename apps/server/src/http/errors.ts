@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isDatabaseAway } from '../db/failures';
+import { isDatabaseAway, namesAMissingRow } from '../db/failures';
 import type { Context } from '../runtime/context';
 import { languageOf } from './language';
 import { notFound, Refusal } from './refusal';
@@ -30,7 +30,7 @@ const unavailable = (): Refusal =>
 
 function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
-  if (error.statusCode === 404) return notFound();
+  if (error.statusCode === 404 || namesAMissingRow(error)) return notFound();
   if (error.statusCode === 413) return tooLarge();
   if (error.statusCode && error.statusCode < 500) return unreadable();
   return isDatabaseAway(error) ? unavailable() : ourFault();

@@ -24,6 +24,7 @@ export async function serveWebApp(app: FastifyInstance, folder: string): Promise
       await pages.register(fastifyStatic, {
         root: folder,
         preCompressed: true,
+        dotfiles: 'ignore',
         cacheControl: false,
         setHeaders: (reply, file) =>
           reply.header(

@@ -1,0 +1,5 @@
+import { buildIfNeeded } from './build.js';
+import { installIfNeeded } from './install.js';
+
+installIfNeeded();
+buildIfNeeded();
