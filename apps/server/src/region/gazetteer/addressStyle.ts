@@ -1,10 +1,13 @@
-import { place, type Place } from '@dlt/domain/contract/values';
+import type { Place } from '@dlt/domain/contract/values';
 import { compact, uniq } from 'es-toolkit';
 import type { Address, Street } from '../content';
 import { pointOf } from '../geometry';
 
 const POSTCODE_LAST = new Set('GB IE IM JE GG GI MT US CA AU NZ ZA IN PK SG HK NG KE'.split(' '));
 const NUMBER_FIRST = new Set([...POSTCODE_LAST, 'FR', 'LU', 'MC', 'MA', 'DZ', 'TN', 'MY', 'PH']);
+
+/** A client books with a place as it got it, so its text has to fit the contract. */
+const LONGEST_TEXT = 180;
 
 /** A house, a street or a named place. */
 export type Listing = Address & { name?: string };
@@ -27,13 +30,9 @@ export function placeOf(listing: Listing, country: string): Place {
   // Without a postcode, the district is what tells two streets of one name apart.
   const lines = [streetLine ?? name, postcode ? undefined : district, townLine];
 
-  // A client sends a place back as it got it, so it has to fit the contract.
-  const { label, address } = place.shape;
   return {
-    label: (name ?? streetLine ?? postcode ?? townLine).slice(0, label.maxLength ?? undefined),
-    address: uniq(compact(lines))
-      .join(', ')
-      .slice(0, address.maxLength ?? undefined),
+    label: (name ?? streetLine ?? townLine).slice(0, LONGEST_TEXT),
+    address: uniq(compact(lines)).join(', ').slice(0, LONGEST_TEXT),
     ...pointOf(at),
   };
 }

@@ -112,7 +112,10 @@ export function compileSurvey(survey: Survey, regionName: string): RegionContent
   }
   for (const landmark of landmarks) {
     if (landmark.class !== 'town') landmark.town ??= regionName;
-    if (isSettlement(landmark)) continue;
+    if (isSettlement(landmark)) {
+      delete landmark.postcode;
+      continue;
+    }
     landmark.street ??= nearestStreet(landmark.at, FRONTAGE_KM)?.street.name;
     landmark.district = nearestDistrict(landmark.at, DISTRICT_REACH_KM)?.name;
   }

@@ -1,4 +1,4 @@
-import { compact, groupBy, memoize, minBy, once, uniq } from 'es-toolkit';
+import { compact, groupBy, isSubset, memoize, minBy, once, uniq } from 'es-toolkit';
 import type { Address, Gazetteer, House, Landmark, Named } from '../content';
 import { listingOfStreet, type Listing } from '../gazetteer/addressStyle';
 import { isSettlement } from '../gazetteer/compile';
@@ -21,11 +21,11 @@ export interface Entry {
 
 export interface Name {
   words: string[];
-  kind: 'own' | 'alias' | 'category';
+  kind: 'own' | 'alias' | 'categoryInName' | 'category';
 }
 
 const CATEGORIES: Partial<Record<Landmark['class'], string[]>> = {
-  station: ['train station', 'railway station', 'estación de tren'],
+  station: ['station', 'train station', 'railway station', 'estación', 'estación de tren'],
   hospital: ['hospital'],
   test_centre: ['driving test centre', 'centro de exámenes'],
   school: ['colegio', 'escuela'],
@@ -43,6 +43,11 @@ function namesOf({ name, aliases }: Named): Name[] {
       kind: 'alias',
     })),
   ];
+}
+
+/** For "hospital", the General Hospital comes before a hospital called the Injuries Unit. */
+function categoryName(words: string[], { name }: Named): Name {
+  return { words, kind: isSubset(wordsOf(name), words) ? 'categoryInName' : 'category' };
 }
 
 const withHouses = (houses: House[]): Pick<Entry, 'houses' | 'housesByNumber'> => ({
@@ -82,10 +87,7 @@ export function entriesOf({ streets, landmarks }: Gazetteer, regionName: string)
     return {
       listing: landmark,
       prominence: PROMINENCE[landmark.class],
-      names: [
-        ...namesOf(landmark),
-        ...categories.map((words): Name => ({ words, kind: 'category' })),
-      ],
+      names: [...namesOf(landmark), ...categories.map((words) => categoryName(words, landmark))],
       surroundings: [
         ...surroundingsOf([landmark]),
         ...categories.flat(),

@@ -4,9 +4,11 @@ import { memoize, uniqBy } from 'es-toolkit';
 import type { Gazetteer, RegionFacts } from '../content';
 import { placeOf, type Listing } from '../gazetteer/addressStyle';
 import { pointOf } from '../geometry';
-import { entriesOf, type Entry } from './entries';
+import { entriesOf } from './entries';
+import { EntryIndex } from './entryIndex';
 import { closestInNumber } from './houseNumbers';
-import { matchEntry, type Match, type Term } from './match';
+import { matchEntry, type Match } from './match';
+import type { Term } from './terms';
 import { readingsOf } from './readings';
 import { Vocabulary } from './vocabulary';
 
@@ -30,16 +32,6 @@ export interface PlaceFinder {
   search(query: string, near?: Point): Place[];
 }
 
-function indexByWord(entries: Entry[]): Map<string, Set<Entry>> {
-  const index = new Map<string, Set<Entry>>();
-  for (const entry of entries) {
-    for (const word of entry.names.flatMap(({ words }) => words)) {
-      index.set(word, (index.get(word) ?? new Set<Entry>()).add(entry));
-    }
-  }
-  return index;
-}
-
 function listingOf({ entry, house, unknownNumber }: Match): Listing {
   if (house) return house;
   const neighbour = unknownNumber && closestInNumber(entry.houses, unknownNumber);
@@ -50,19 +42,11 @@ export function placeFinder(
   gazetteer: Gazetteer,
   { name, country, centre }: RegionFacts,
 ): PlaceFinder {
-  const entries = entriesOf(gazetteer, name);
-  const entriesByWord = indexByWord(entries);
-  const vocabulary = new Vocabulary(
-    new Set([...entriesByWord.keys(), ...entries.flatMap(({ surroundings }) => surroundings)]),
-  );
+  const index = new EntryIndex(entriesOf(gazetteer, name));
+  const vocabulary = new Vocabulary(index.words());
 
-  function matchesOf(terms: Term[]): Match[] {
-    const candidates = new Set<Entry>();
-    for (const word of terms.flatMap(({ meanings }) => [...meanings.keys()])) {
-      entriesByWord.get(word)?.forEach((entry) => candidates.add(entry));
-    }
-    return [...candidates].flatMap((entry) => matchEntry(terms, entry) ?? []);
-  }
+  const matchesOf = (terms: Term[]): Match[] =>
+    index.candidatesFor(terms).flatMap((entry) => matchEntry(terms, entry) ?? []);
 
   function doubtOfPlace({ entry, house }: Match, near?: Point): number {
     const km = straightKm(near ?? centre, pointOf((house ?? entry.listing).at));
@@ -76,19 +60,20 @@ export function placeFinder(
       meanings: vocabulary.meaningsOf(typed),
     }));
     const ranked = readingsOf(query, vocabulary)
-      .flatMap((words, index) =>
+      .flatMap((words, reading) =>
         matchesOf(words.map((word) => termOf(word))).map((match) => ({
           match,
-          doubt: match.doubt + doubtOfPlace(match, near) + (index > 0 ? DOUBT.respaced : 0),
+          doubt: match.doubt + doubtOfPlace(match, near) + (reading > 0 ? DOUBT.respaced : 0),
         })),
       )
       .sort((a, b) => a.doubt - b.doubt);
 
     const worstKept = (ranked[0]?.doubt ?? 0) + DOUBT.cutOff;
     const kept = ranked.filter(({ doubt }) => doubt <= worstKept).map(({ match }) => match);
-    return uniqBy(kept, ({ entry, house }) => house ?? entry)
-      .slice(0, MAX_RESULTS)
+    const places = uniqBy(kept, ({ entry }) => entry)
+      .slice(0, 2 * MAX_RESULTS)
       .map((match) => placeOf(listingOf(match), country));
+    return uniqBy(places, ({ label, address }) => label + address).slice(0, MAX_RESULTS);
   }
 
   return { search };

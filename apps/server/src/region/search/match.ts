@@ -1,13 +1,7 @@
 import { minBy, sumBy } from 'es-toolkit';
 import type { House } from '../content';
 import { postcodeWord, type Entry, type Name } from './entries';
-import type { Meanings } from './vocabulary';
-
-/** One word of a query. */
-export interface Term {
-  typed: string;
-  meanings: Meanings;
-}
+import { isFiller, isNumber, straysAllowedIn, type Term } from './terms';
 
 export interface Match {
   entry: Entry;
@@ -19,24 +13,20 @@ export interface Match {
 }
 
 const DOUBT = {
-  name: { own: 0, alias: 0.05, category: 0.3 },
+  name: { own: 0, alias: 0.05, categoryInName: 0.2, category: 0.3 },
   partOfName: 0.25,
   /** Added in proportion to how many of the name's words were left out. */
   wordsLeftOut: 0.12,
-  startLeftOut: 0.05,
+  startLeftOut: 0.22,
   outOfOrder: 0.3,
   surroundings: 0.2,
-  spannedNumber: 0.03,
+  houseNumber: 0.04,
+  spannedNumber: 0.07,
   unknownNumber: 0.55,
   numberOnALandmark: 0.9,
   filler: 0.1,
   strayWord: 1.3,
 };
-
-const FILLER = new Set(
-  'the of and at in on near no number unit uk de del la el los las y en'.split(' '),
-);
-const isNumber = ({ typed }: Term): boolean => /^\d+[a-z]?$/.test(typed);
 
 interface Pair {
   term: Term;
@@ -67,8 +57,10 @@ function pairUp(terms: Term[], words: string[]): Pair[] {
 
 function doubtOfName({ words, kind }: Name, pairs: Pair[]): number {
   const isLeftOut = (word: string, index: number): boolean =>
-    !FILLER.has(word) && !pairs.some(({ wordIndex }) => wordIndex === index);
+    !isFiller(word) && !pairs.some(({ wordIndex }) => wordIndex === index);
   const leftOut = words.filter(isLeftOut);
+  const isBarelyBegun =
+    sumBy(pairs, ({ term }) => term.typed.length) * 2 < sumBy(words, (word) => word.length);
   const isOutOfOrder = pairs.some(
     ({ wordIndex }, at) => wordIndex < (pairs[at - 1]?.wordIndex ?? 0),
   );
@@ -77,7 +69,7 @@ function doubtOfName({ words, kind }: Name, pairs: Pair[]): number {
     DOUBT.name[kind] +
     sumBy(pairs, ({ doubt }) => doubt) +
     DOUBT.wordsLeftOut * (1 - pairs.length / words.length) +
-    (leftOut.length > 0 ? DOUBT.partOfName : 0) +
+    (leftOut.length > 0 || isBarelyBegun ? DOUBT.partOfName : 0) +
     (leftOut[0] === words[0] ? DOUBT.startLeftOut : 0) +
     (isOutOfOrder ? DOUBT.outOfOrder : 0)
   );
@@ -85,7 +77,7 @@ function doubtOfName({ words, kind }: Name, pairs: Pair[]): number {
 
 function doubtAsSurroundings(term: Term, { surroundings }: Entry): number {
   if (isNumber(term)) return surroundings.includes(term.typed) ? DOUBT.surroundings : Infinity;
-  if (FILLER.has(term.typed)) return DOUBT.filler;
+  if (isFiller(term.typed)) return DOUBT.filler;
   const surest = surroundings.reduce(
     (least, word) => Math.min(least, term.meanings.get(word) ?? least),
     Infinity,
@@ -115,7 +107,8 @@ function matchByName(terms: Term[], entry: Entry, name: Name): Match | undefined
     const asSurroundings = doubtAsSurroundings(term, entry);
     if (term === houseNumber) {
       match.house = houseNumbered(term, entry, terms);
-      if (match.house?.number.toLowerCase() !== term.typed) match.doubt += DOUBT.spannedNumber;
+      const isExact = match.house?.number.toLowerCase() === term.typed;
+      match.doubt += isExact ? DOUBT.houseNumber : DOUBT.spannedNumber;
     } else if (asSurroundings < Infinity) {
       match.doubt += asSurroundings;
     } else if (numbers.includes(term)) {
@@ -126,8 +119,7 @@ function matchByName(terms: Term[], entry: Entry, name: Name): Match | undefined
       strays += 1;
     }
   }
-  // A county or a person's name may be typed too, so long as most of the words fit.
-  return strays === 0 || strays * 2 < terms.length - numbers.length ? match : undefined;
+  return strays <= straysAllowedIn(terms) ? match : undefined;
 }
 
 export function matchEntry(terms: Term[], entry: Entry): Match | undefined {

@@ -1,7 +1,7 @@
 import { range, uniqBy } from 'es-toolkit';
 import { segmentsOf } from '../geometry';
 import type { Vocabulary } from './vocabulary';
-import { hasDigit, wordsOf } from './words';
+import { hasDigit, HOUSE_NUMBER, wordsOf } from './words';
 
 const MAX_WORDS = 14;
 const MAX_READINGS = 6;
@@ -9,7 +9,6 @@ const SHORTEST_PART = 2;
 
 /** The gazetteer knows front doors, and a flat's number would pass for the house's. */
 const FLAT = /\b(?:flat|apt|apartment|piso|suite|room) (?:\d+[a-z]?|[a-z])\b/g;
-const HOUSE_NUMBER = /^\d+[a-z]?$/;
 
 /** "np20 4dw", "24 a" and "spring field" may each be one word. */
 function joinings(words: string[], vocabulary: Vocabulary): string[][] {
@@ -41,7 +40,8 @@ function splittings(words: string[], vocabulary: Vocabulary): string[][] {
 
 /** The ways to cut a query into words, the way it was typed first. */
 export function readingsOf(query: string, vocabulary: Vocabulary): string[][] {
-  const typed = wordsOf(wordsOf(query).join(' ').replace(FLAT, '')).slice(0, MAX_WORDS);
+  const plain = wordsOf(query).join(' ');
+  const typed = wordsOf(plain.replace(FLAT, '') || plain).slice(0, MAX_WORDS);
   const respaced = [...joinings(typed, vocabulary), ...splittings(typed, vocabulary)];
   const respacedTwice = respaced.flatMap((words) => joinings(words, vocabulary));
   return uniqBy([typed, ...respaced, ...respacedTwice], String).slice(0, MAX_READINGS);

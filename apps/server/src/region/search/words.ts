@@ -1,29 +1,21 @@
 import { deburr } from 'es-toolkit';
 
-/** Words that stand for one another. The first of each is the short form. */
-const SYNONYMS = [
-  'st street saint, str street strasse, rd road, ave av avenue, dr drive doctor, ln lane, cl close',
-  'ct crt court, cres cr crescent, pl place plaza, sq square, terr ter tce terrace, gdns gardens',
-  'gr grv grove, grn green, pk park, pde parade, blvd bd boulevard, hwy highway, pkwy parkway',
-  'wy way, wk walk, hl hill, mt mount, vw view, est estate, ind industrial, gt great, upr upper',
-  'lwr lower, n north, s south, e east, w west, stn station, ctr centre center, sch school',
-  'hosp hospital, uni university, hse ho house, c calle, avda av avenida, pza plaza, po pso paseo',
-  'ctra carretera, cno camino, sta santa, sto santo, gral general, urb urbanizacion',
-  '1st first, 2nd second, 3rd third, 4th fourth, 5th fifth, 6th sixth, 7th seventh, 8th eighth',
-]
-  .flatMap((row) => row.split(', '))
+/** Each word, and then the short forms and other spellings that stand for it. */
+const SYNONYMS = `street st str, saint st, strasse str, road rd, avenue ave av, drive dr, doctor dr,
+  lane ln, close cl, court ct crt, crescent cres cr, place pl, square sq, terrace terr ter tce,
+  gardens gdns, grove gr grv, green grn, park pk, parade pde, boulevard blvd bd, highway hwy,
+  parkway pkwy, way wy, walk wk, hill hl, mount mt, view vw, estate est, industrial ind, great gt,
+  upper upr, lower lwr, north n, south s, east e, west w, station stn, centre ctr center,
+  school sch, hospital hosp, university uni, house hse ho, calle c, avenida avda av, plaza pza pl,
+  paseo po pso, carretera ctra, camino cno, santa sta, santo sto, general gral, urbanizacion urb,
+  first 1st, second 2nd, third 3rd, fourth 4th, fifth 5th, sixth 6th, seventh 7th, eighth 8th`
+  .split(/,\s+/)
   .map((group) => group.split(' '));
 
 export const synonymsOf = (word: string): string[] =>
-  SYNONYMS.filter((group) => group.includes(word)).flatMap((group) =>
-    // "st" is a street or a saint, but a saint is not a street.
-    word === group[0]
-      ? group
-      : group.filter((other) => other.length <= 4 || isRespelling(word, other)),
-  );
+  SYNONYMS.filter((group) => group.includes(word)).flat();
 
-const isRespelling = (word: string, other: string): boolean =>
-  word.slice(0, 4) === other.slice(0, 4);
+export const HOUSE_NUMBER = /^\d+[a-z]?$/;
 
 export const hasDigit = (word: string): boolean => /\d/.test(word);
 
@@ -36,5 +28,5 @@ export function wordsOf(text: string): string[] {
 /** The same for "St. David's Rd" and "Saint Davids Road". */
 export const nameKey = (name: string): string =>
   wordsOf(name)
-    .map((word) => synonymsOf(word)[0] ?? word)
+    .map((word) => synonymsOf(word)[1] ?? word)
     .join('');
