@@ -1,12 +1,17 @@
 import { useEffect, useState } from 'react';
-import { serverNow } from '@/config/serverClock';
+import { clockCorrection, serverNow } from '@/config/serverClock';
 
 /** The server's time, redrawing the caller at this interval. */
 export function useNow(interval: number): Date {
   const [now, setNow] = useState(serverNow);
   useEffect(() => {
-    const ticking = setInterval(() => setNow(serverNow()), interval);
-    return () => clearInterval(ticking);
+    const tick = (): void => setNow(serverNow());
+    const ticking = setInterval(tick, interval);
+    const stopListening = clockCorrection.subscribe(tick);
+    return () => {
+      clearInterval(ticking);
+      stopListening();
+    };
   }, [interval]);
   return now;
 }

@@ -61,6 +61,7 @@ export const diary = {
     date: 'Date',
     place: 'Place (optional)',
     placeHint: 'With a place, we leave you time to drive there and on.',
+    clearPlace: 'Clear the place',
     remove: 'Remove entry',
     removeTitle: 'Remove this entry?',
     removeHelp: 'Any open time that it covered can be booked again.',
@@ -86,7 +87,7 @@ export const diary = {
   area: {
     limit: 'Only pick up near me',
     wholeRegion: 'Learners anywhere in {{region}} can book you.',
-    limited: 'Only learners inside the circle can book you.',
+    limited: 'Only learners inside the circle can book you. Tap the map to move it.',
     centre: 'Centre',
     centreHint: "Learners never see it. Your day's first drive is timed from here.",
     radius: 'Distance',

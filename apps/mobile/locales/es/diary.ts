@@ -63,6 +63,7 @@ export const diary: typeof en.diary = {
     date: 'Fecha',
     place: 'Lugar (opcional)',
     placeHint: 'Con un lugar, te dejamos tiempo para llegar y para seguir.',
+    clearPlace: 'Quitar el lugar',
     remove: 'Eliminar anotación',
     removeTitle: '¿Eliminar esta anotación?',
     removeHelp: 'Las horas libres que ocupaba se podrán reservar de nuevo.',
@@ -88,7 +89,7 @@ export const diary: typeof en.diary = {
   area: {
     limit: 'Recoger solo cerca de mí',
     wholeRegion: 'Pueden reservarte alumnos de cualquier parte de {{region}}.',
-    limited: 'Solo pueden reservarte los alumnos de dentro del círculo.',
+    limited: 'Solo pueden reservarte los alumnos de dentro del círculo. Toca el mapa para moverlo.',
     centre: 'Centro',
     centreHint: 'Los alumnos nunca lo ven. El primer trayecto del día se calcula desde aquí.',
     radius: 'Distancia',

@@ -4,11 +4,13 @@ import { localDate } from '@dlt/domain/contract/values';
 import { minuteOf, spanOn, timeOfDayAt } from '@dlt/domain/openTime';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Empty } from '@/components/Empty';
+import { PlaceField } from '@/components/Form/PlaceField';
 import { TextField } from '@/components/Form/TextField';
 import { WhenField } from '@/components/Form/WhenField';
 import { Screen } from '@/components/Screen';
@@ -70,6 +72,7 @@ function EntryForm({ date, entry }: { date: LocalDate; entry?: RunStop }): React
       : { from: '09:00', to: '10:00' },
   });
   const { control } = form;
+  const chosenPlace = useWatch({ control, name: 'place' });
 
   function save({ date: day, hours, ...details }: z.output<typeof entryForm>): Promise<unknown> {
     const span = spanOn(day, minuteOf(hours.from), minuteOf(hours.to), timeZone);
@@ -83,6 +86,19 @@ function EntryForm({ date, entry }: { date: LocalDate; entry?: RunStop }): React
       <TextField control={control} name="title" label={t('diary.entry.name')} />
       <WhenField control={control} name="date" mode="date" label={t('diary.entry.date')} />
       <RangeFields control={control} mode="time" from="hours.from" to="hours.to" />
+      <PlaceField
+        control={control}
+        name="place"
+        label={t('diary.entry.place')}
+        hint={t('diary.entry.placeHint')}
+      />
+      {chosenPlace && (
+        <Button
+          variant="quiet"
+          label={t('diary.entry.clearPlace')}
+          onPress={() => form.setValue('place', null, { shouldDirty: true })}
+        />
+      )}
       {entry && <RemoveEntry id={entry.id} />}
     </SavingScreen>
   );

@@ -32,7 +32,7 @@ export function RangeFields<Typed extends FieldValues, Valid>({
       {(['from', 'to'] as const).map((end) => (
         <View
           key={end}
-          style={{ flexGrow: 1, flexShrink: 1, flexBasis: scalable(mode === 'time' ? 120 : 150) }}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: scalable(mode === 'time' ? 132 : 150) }}
         >
           <WhenField
             control={control}

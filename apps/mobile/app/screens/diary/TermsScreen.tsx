@@ -16,6 +16,7 @@ import { useChangeTermsMutation, useGetMyProviderQuery } from '@/store/account';
 import { OnceLoaded, SavingScreen } from './SavingScreen';
 import { stepsWith } from './steps';
 
+const NO_BREAK_SPACE = '\u00a0';
 const BREAKS_MIN = [0, 5, 10, 15, 20, 30, 45, 60];
 const NOTICES_HOURS = [2, 4, 12, 24, 48, 72, 168];
 
@@ -59,8 +60,11 @@ function TermsForm({ title, provider }: { title: string; provider: ProviderProfi
   function lessonPrices(hourly: string | undefined): string | undefined {
     const { data: price } = typedPrice(currency).safeParse(hourly);
     if (!price) return undefined;
-    return LESSON_DURATIONS.map(
-      (count) => `${t('common.minutes', { count })} ${money(lessonPrice(price, count))}`,
+    return LESSON_DURATIONS.map((count) =>
+      `${t('common.minutes', { count })}: ${money(lessonPrice(price, count))}`.replaceAll(
+        ' ',
+        NO_BREAK_SPACE,
+      ),
     ).join(' · ');
   }
 

@@ -95,7 +95,7 @@ function WeekdaysField({
 
   return (
     <>
-      <Row wrap gap={6}>
+      <Row wrap gap={3}>
         {WEEKDAYS.map((weekday) => (
           <Chip
             key={weekday}
@@ -104,6 +104,7 @@ function WeekdaysField({
             aria-label={nameOf(weekday, 'long')}
             label={nameOf(weekday, 'short')}
             selected={isChosen(weekday)}
+            style={{ paddingHorizontal: 4 }}
             onPress={() =>
               field.onChange(WEEKDAYS.filter((day) => isChosen(day) !== (day === weekday)))
             }

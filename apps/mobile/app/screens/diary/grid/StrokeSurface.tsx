@@ -8,6 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { haptics } from '@/device/haptics';
+import { useSize } from '@/hooks/useSize';
 import { HAS_MOUSE, stopScrollingWhile } from './pointer';
 import type { Spot } from './strokes';
 
@@ -24,7 +25,7 @@ interface StrokeSurfaceProps {
 /** A mouse drags at once. A finger holds still first, so that it can also scroll the page. */
 export function StrokeSurface({ onTap, onDrop, preview }: StrokeSurfaceProps): ReactNode {
   const surface = useRef<View>(null);
-  const [size, setSize] = useState({ width: 1, height: 1 });
+  const [size = { width: 1, height: 1 }, onLayout] = useSize();
   const [drag, setDrag] = useState<[Spot, Spot]>();
   const pressed = useSharedValue<Spot>({ across: 0, down: 0 });
   const isDragging = useEffectEvent(() => drag !== undefined);
@@ -71,7 +72,7 @@ export function StrokeSurface({ onTap, onDrop, preview }: StrokeSurfaceProps): R
           testID="diary-grid"
           collapsable={false}
           style={StyleSheet.absoluteFill}
-          onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+          onLayout={onLayout}
         />
       </GestureDetector>
       {drag && preview(...drag)}

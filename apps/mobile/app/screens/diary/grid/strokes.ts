@@ -32,13 +32,15 @@ export function strokeBetween(
   const minutes = shown.to - shown.from;
   const columns = [first, last].map(({ across }) => cellAt(across, days.length));
   const rows = [first, last].map(({ down }) => cellAt(down, minutes / step));
+  const crossed = days.slice(Math.min(...columns), Math.max(...columns) + 1);
   const firstMinute = shown.from + first.down * minutes;
   const beganOnOpenTime = days[cellAt(first.across, days.length)]?.blocks.some(
     ({ kind, from, to }) => kind === 'open' && from <= firstMinute && firstMinute < to,
   );
   return {
     action: beganOnOpenTime ? 'remove' : 'add',
-    days: days.slice(Math.min(...columns), Math.max(...columns) + 1),
+    // Sweeping across the week must not undo a day off by accident.
+    days: crossed.length > 1 ? crossed.filter(({ off }) => !off) : crossed,
     from: shown.from + Math.min(...rows) * step,
     to: shown.from + (Math.max(...rows) + 1) * step,
   };
