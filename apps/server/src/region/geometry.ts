@@ -57,16 +57,17 @@ export function segmentsOf<Vertex>(line: Vertex[]): [from: Vertex, to: Vertex][]
 
 /** The same line with no two positions further apart than `stepKm`. */
 export function densified(line: Line, stepKm: number): Line {
-  const steps = segmentsOf(line).flatMap(([from, to]) => {
-    const length = Math.ceil(kmBetween(from, to) / stepKm);
-    return Array.from({ length }, (_, step) =>
-      positionOf({
-        lon: from[0] + ((to[0] - from[0]) * step) / length,
-        lat: from[1] + ((to[1] - from[1]) * step) / length,
-      }),
-    );
-  });
-  return [...steps, ...line.slice(-1)];
+  const dense = line.slice(0, 1);
+  for (const [from, to] of segmentsOf(line)) {
+    const steps = Math.ceil(kmBetween(from, to) / stepKm);
+    for (let step = 1; step < steps; step++) {
+      const lon = from[0] + ((to[0] - from[0]) * step) / steps;
+      const lat = from[1] + ((to[1] - from[1]) * step) / steps;
+      dense.push(positionOf({ lat, lon }));
+    }
+    dense.push(to);
+  }
+  return dense;
 }
 
 /** Clockwise from the north-west. */

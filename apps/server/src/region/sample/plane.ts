@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { closed, segmentsOf } from '../geometry';
+import { segmentsOf } from '../geometry';
 
 /** Metres east and north of the town's centre. Headings are radians anticlockwise from east. */
 export type Spot = [east: number, north: number];

@@ -14,7 +14,7 @@ import {
 } from './plane';
 
 /** Room for two rows of houses with their gardens. */
-const CLEARANCE_METRES = 98;
+const CLEARANCE_METRES = 86;
 const OLD_TOWN = { radius: 900, clearance: 60 };
 const SHORTEST_STREET_STEPS = 4;
 /** The cosine of the sharpest bend that a street takes to meet another. */
@@ -25,8 +25,7 @@ const WAVES = [
   { stepsApart: 15, steps: 34, crescents: 0 },
   { stepsApart: 8, steps: 22, crescents: 0.45 },
   { stepsApart: 4, steps: 16, crescents: 0.15 },
-  { stepsApart: 4, steps: 9, crescents: 0.1 },
-  { stepsApart: 3, steps: 5, crescents: 0 },
+  { stepsApart: 3, steps: 8, crescents: 0.1 },
 ];
 
 /** The vertices of every road so far, by grid square. */
@@ -104,7 +103,7 @@ export function growSideStreets(
       if (met) {
         const onward = headingTo(next, met);
         const joins =
-          line.length >= SHORTEST_STREET_STEPS &&
+          line.length > SHORTEST_STREET_STEPS &&
           Math.cos(onward - heading) > STRAIGHT_ENOUGH &&
           canBuild(moved(next, onward, clearance / 2)) &&
           canBuild(met);

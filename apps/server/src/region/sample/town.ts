@@ -59,7 +59,7 @@ export function surveySampleTown(): Survey {
   const mainRoads = layMainRoads(dice);
 
   // Only main roads bridge the river and the railway. Sites keep off the main roads too.
-  const [forStreets, forSites] = [new Ground(10), new Ground(10)];
+  const [forStreets, forSites] = [new Ground(10), new Ground(20)];
   for (const ground of [forStreets, forSites]) {
     ground.takeAlong(river, 70);
     ground.takeAlong(railway, 30);
