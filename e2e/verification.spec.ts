@@ -1,5 +1,6 @@
 import { DAY } from '@dlt/domain/time';
 import { expect, test } from './support/fixtures';
+import { rideAfter } from './support/jobs';
 import { samplePhoto } from './support/town';
 
 const press = (scope, name) => scope.getByRole('button', { name }).click();
@@ -151,14 +152,7 @@ test('an operator withdraws a verification, then closes the trip that was left t
   town,
   phone,
 }) => {
-  const [rider, driver] = [await town.customer(), await town.driver()];
-  await driver.api.changeTerms({ body: { online: true } });
-  await driver.ping(town.place(1, 0));
-  const ride = await rider.api.requestRide({
-    body: { pickup: town.place(0, 0), destination: town.place(0, 2), carClass: 'economy' },
-  });
-  const [offer] = (await driver.api.listOffers()).items;
-  await driver.api.acceptOffer({ params: offer });
+  const { rider, driver, ride } = await rideAfter(town, []);
 
   const desk = await phone(town.reviewer, { path: 'operator?section=providers' });
   await type(desk, 'Name or plate', driver.vehicle.plate.toLowerCase());

@@ -7,6 +7,7 @@ import { Row } from '@/components/Layout';
 import { Photo } from '@/components/Photo';
 import { TitleBar } from '@/components/TitleBar';
 import { colours } from '@/constants/theme';
+import { useSize } from '@/hooks/useSize';
 
 const MAX_ZOOM = 4;
 
@@ -20,7 +21,7 @@ interface MagnifierProps {
 export function Magnifier({ title, path, onClose }: MagnifierProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [stage, setStage] = useState({ width: 0, height: 0 });
+  const [stage = { width: 0, height: 0 }, measureStage] = useSize();
   const [aspect, setAspect] = useState(1);
   const [zoom, setZoom] = useState(1);
   const [quarterTurns, setQuarterTurns] = useState(0);
@@ -38,12 +39,7 @@ export function Magnifier({ title, path, onClose }: MagnifierProps): ReactNode {
           title={title}
           right={<GlyphButton icon="close" label={t('common.close')} onPress={onClose} />}
         />
-        <ScrollView
-          horizontal
-          tabIndex={0}
-          style={styles.stage}
-          onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
-        >
+        <ScrollView horizontal tabIndex={0} style={styles.stage} onLayout={measureStage}>
           <ScrollView nestedScrollEnabled tabIndex={0} style={{ height: stage.height }}>
             <View
               style={[

@@ -1,5 +1,6 @@
 import { PHOTO_SIDE_PX } from '@dlt/domain/contract/providers';
 import type { FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { damagedImage, fileMissing, fileTooLarge, notAnImage, tooManyPixels } from './refusals';
 
@@ -9,6 +10,9 @@ const LIMITS = { fileSize: MAX_MEGABYTES * 2 ** 20, files: 1, fields: 10, fieldS
 
 /** How a JPEG, a PNG and a WebP begin. No other format gets as far as a decoder. */
 const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
+
+/** Decoding the largest photo allowed can take 250 MB. */
+const oneAtATime = pLimit(1);
 
 async function receiveFile(request: FastifyRequest): Promise<Buffer> {
   try {
@@ -34,10 +38,9 @@ export async function receivePhoto(request: FastifyRequest): Promise<Buffer> {
   const { width, height } = await image.metadata().catch(refuseAsDamaged);
   if (width * height > MAX_MEGAPIXELS * 1e6) throw tooManyPixels(MAX_MEGAPIXELS);
 
-  return image
+  const jpeg = image
     .resize(PHOTO_SIDE_PX, PHOTO_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer()
-    .catch(refuseAsDamaged);
+    .jpeg();
+  return oneAtATime(() => jpeg.toBuffer()).catch(refuseAsDamaged);
 }
