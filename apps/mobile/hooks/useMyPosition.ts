@@ -19,13 +19,13 @@ interface MyPosition {
 }
 
 /** Where this phone is, for its own screens. It prompts only through `ask`, and sends nothing. */
-export function useMyPosition(): MyPosition {
+export function useMyPosition(refreshInterval: number = REFRESH_INTERVAL): MyPosition {
   const access = useObservable(locationAccess);
   const allowed = allowsLocating(access);
   const [locate] = useLazyCurrentFixQuery();
   const { currentData, isLoading, refetch } = useCurrentFixQuery(undefined, {
     skip: !allowed,
-    pollingInterval: REFRESH_INTERVAL,
+    pollingInterval: refreshInterval,
     skipPollingIfUnfocused: true,
   });
 

@@ -126,12 +126,12 @@ test('the tap that launched the app opens its link and marks it as read', async 
   expect(server.sent('/notifications/read')).toEqual([{ ids: ['tapped'] }]);
 });
 
-test('permission is asked for once, and banners still show without it', async () => {
+test('permission is asked for once, and without it news waits as a banner', async () => {
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
   await phone.open(<InboxWatcher />);
   await phone.moveTo('background');
-  await phone.moveTo('active');
   await server.change(inbox(notice('Arrived')));
+  await phone.moveTo('active');
 
   expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
   expect(banners()).toEqual(['Arrived']);

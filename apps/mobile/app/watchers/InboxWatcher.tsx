@@ -1,11 +1,13 @@
 import type { Notification } from '@dlt/domain/contract/notifications';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { announce } from '@/components/Banner';
 import { isInForeground } from '@/device/foreground';
 import { haptics } from '@/device/haptics';
 import { callsForAttention, gateway, receiveInbox } from '@/device/notifications/gateway';
 import { tray } from '@/device/notifications/tray';
 import { useMe } from '@/hooks/useAccount';
+import { useInForeground } from '@/hooks/useInForeground';
+import { useNotificationAccess } from '@/hooks/useNotificationAccess';
 import { useOpenNotification } from '@/hooks/useOpenNotification';
 import { useAppDispatch } from '@/store';
 import { api, type Tag } from '@/store/api';
@@ -24,18 +26,35 @@ export function InboxWatcher(): ReactNode {
   const { data: firstPage } = useLiveInboxQuery({ query: {} });
   const [markRead] = useMarkReadMutation();
   const open = useOpenNotification();
+  const inForeground = useInForeground();
+  const trayShows = useNotificationAccess().access === 'granted';
+  const missed = useRef<Notification>(null);
 
-  const onReceive = useEffectEvent((notification: Notification) => {
-    const { id, type, tripId, title, body } = notification;
-    dispatch(api.util.invalidateTags(tripId ? ABOUT_A_TRIP : ABOUT_THE_ACCOUNT));
-    if (!isInForeground() || !callsForAttention(notification)) return;
+  function showBanner(notification: Notification): void {
+    const { id, type, title, body } = notification;
     // An offer shows itself, in a sheet.
     if (type === 'ride_offer') return void markRead({ body: { ids: [id] } });
 
     const signal = isSetback(notification) ? 'warning' : 'success';
     announce({ title, message: body, signal, onPress: () => open(notification) });
     haptics.attention();
+  }
+
+  const onReceive = useEffectEvent((notification: Notification) => {
+    dispatch(api.util.invalidateTags(notification.tripId ? ABOUT_A_TRIP : ABOUT_THE_ACCOUNT));
+    if (!callsForAttention(notification)) return;
+    if (isInForeground()) showBanner(notification);
+    else if (!trayShows) missed.current = notification;
   });
+
+  const onReturn = useEffectEvent(() => {
+    if (missed.current) showBanner(missed.current);
+    missed.current = null;
+  });
+
+  useEffect(() => {
+    if (inForeground) onReturn();
+  }, [inForeground]);
 
   useEffect(() => {
     void gateway.register(userId);

@@ -10,7 +10,7 @@ export interface Alert {
 /** Where a tap leads, and the inbox entry that it marks as read. */
 export type Destination = { link: string | null; id?: string };
 
-export interface TimedAlert extends Alert {
+interface TimedAlert extends Alert {
   /** Milliseconds from now. */
   delay: number;
 }

@@ -7,8 +7,11 @@ const WHO = {
   ride: { en: 'Your driver', es: 'Tu conductor' },
 };
 
-const about = ({ id }: TripRow) =>
-  ({ topic: 'trips', tripId: id, link: `/tracking/${id}` }) as const;
+const about = ({ id, status }: TripRow): Pick<Notice, 'topic' | 'tripId' | 'link'> => ({
+  topic: 'trips',
+  tripId: id,
+  link: status === 'confirmed' ? `/trip/${id}` : `/tracking/${id}`,
+});
 
 export const nearlyThere = (trip: TripRow): Notice => ({
   ...about(trip),
