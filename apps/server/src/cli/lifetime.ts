@@ -1,8 +1,14 @@
+import { SECOND } from '@dlt/domain/time';
+
+const TIME_TO_STOP = 30 * SECOND;
+
 /** Resolves at Ctrl+C or a service manager's stop. Repeats, which npm and shells send, are ignored. */
-export function askedToStop(): Promise<void> {
-  return new Promise((resolve) => {
+export async function askedToStop(): Promise<void> {
+  await new Promise<void>((resolve) => {
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => resolve());
   });
+  // A database that has stopped answering must not keep the process alive.
+  setTimeout(() => process.exit(1), TIME_TO_STOP).unref();
 }
 
 /** Prints the one line that people and scripts wait for, and resolves when it is time to stop. */

@@ -8,28 +8,26 @@ import type { Database, Statements } from './database';
 const config = { migrationsFolder: MIGRATIONS_FOLDER };
 const MIGRATION_LOCK = sql`hashtext('migrations')`;
 
-/** The hashes of the migrations that a database has had, oldest first. */
-export async function appliedMigrations(db: Statements): Promise<string[]> {
+/** The migrations that a database has had, oldest first, by their stamps in Drizzle's journal. */
+export async function appliedMigrations(db: Statements): Promise<number[]> {
   const journal = await db.execute(sql`select from pg_tables where schemaname = 'drizzle'`);
   if (journal.rows.length === 0) return [];
-  const { rows } = await db.execute<{ hash: string }>(
-    sql`select hash from drizzle.__drizzle_migrations order by id`,
+  const { rows } = await db.execute<{ stamp: string }>(
+    sql`select created_at as stamp from drizzle.__drizzle_migrations order by id`,
   );
-  return rows.map(({ hash }) => hash);
+  return rows.map(({ stamp }) => Number(stamp));
 }
 
-function ourMigrations(startingWith: string[]): MigrationMeta[] {
+function ourMigrations(startingWith: number[]): MigrationMeta[] {
   const migrations = readMigrationFiles(config);
-  if (startingWith.some((hash, index) => hash !== migrations[index]?.hash)) {
-    throw new SetupError(
-      'This data is from a release that this one cannot read. Use that release.',
-    );
+  if (startingWith.some((stamp, index) => stamp !== migrations[index]?.folderMillis)) {
+    throw new SetupError('This data is from a newer release. Install that release to use it.');
   }
   return migrations;
 }
 
 /** Brings the tables up to date, or only as far as `upTo`. Processes that start together take turns. */
-export function migrate(database: Database, upTo?: string[]): Promise<void> {
+export function migrate(database: Database, upTo?: number[]): Promise<void> {
   return database.onOneConnection(async (db) => {
     await db.execute(sql`select pg_advisory_lock(${MIGRATION_LOCK})`);
     try {

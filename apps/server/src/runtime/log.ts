@@ -1,9 +1,14 @@
+import { SECOND } from '@dlt/domain/time';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { pino, type DestinationStream, type Logger } from 'pino';
+import { isDatabaseAway } from '../db/failures';
+
+const DATA_EXCEPTION = /^22...$/;
 
 /** Database errors repeat the values they were given, so only their shape is kept. */
-function messageOf(error: Error): string {
+function messageOf(error: NodeJS.ErrnoException): string {
   if (error instanceof DrizzleQueryError) return `Failed query: ${error.query}`;
+  if (DATA_EXCEPTION.test(error.code ?? '')) return 'The database refused a value';
   return error.message.replace(/".*"/s, '"…"');
 }
 
@@ -24,5 +29,25 @@ function describeError(error: unknown): object {
 
 /** JSON lines that hold no token, position, address or phone number. */
 export function createLog(to: DestinationStream = process.stderr): Logger {
-  return pino({ serializers: { err: describeError } }, to);
+  let outageLoggedAt = -Infinity;
+
+  /** An outage fails every request and timer, and one line a second says as much as thousands. */
+  function repeatsAnOutage(details: unknown): boolean {
+    if (!isDatabaseAway((details as { err?: unknown }).err)) return false;
+    if (performance.now() - outageLoggedAt < SECOND) return true;
+    outageLoggedAt = performance.now();
+    return false;
+  }
+
+  return pino(
+    {
+      serializers: { err: describeError },
+      hooks: {
+        logMethod(entry, write) {
+          if (!repeatsAnOutage(entry[0])) write.apply(this, entry);
+        },
+      },
+    },
+    to,
+  );
 }

@@ -8,7 +8,7 @@ import { SetupError } from '../../runtime/setupError';
 
 export const FORMAT = 'driving-lessons-taxi backup';
 
-const header = z.object({ format: z.literal(FORMAT), migrations: z.array(z.string()).min(1) });
+const header = z.object({ format: z.literal(FORMAT), migrations: z.array(z.int()).min(1) });
 export type Header = z.output<typeof header>;
 
 // Unlike readline, this reads no further ahead than one chunk, and a line can hold a photo.
