@@ -1,4 +1,3 @@
-import { createClient } from '@dlt/domain/contract/client';
 import { offsetBy } from '@dlt/domain/geo';
 import sharp from 'sharp';
 
@@ -15,25 +14,13 @@ export class Town {
   people = 0;
   pings = 0;
 
-  static async at(url) {
-    const town = Object.assign(new Town(), { url });
-    town.region = await town.request({ url: '/region' });
-    return town;
+  static async on(server) {
+    const region = await server.request({ url: '/region' });
+    return Object.assign(new Town(), { server, region, url: server.url });
   }
 
-  async request({ method, url, body }, token) {
-    const isJson = body && !(body instanceof FormData);
-    const reply = await fetch(this.url + url, {
-      method,
-      body: isJson ? JSON.stringify(body) : body,
-      headers: {
-        ...(isJson && { 'content-type': 'application/json' }),
-        ...(token && { authorization: `Bearer ${token}` }),
-      },
-    });
-    const text = await reply.text();
-    if (!reply.ok) throw new Error(`${method} ${url}: ${reply.status} ${text}`);
-    return reply.headers.get('content-type')?.includes('json') ? JSON.parse(text) : text;
+  request(request, token) {
+    return this.server.request(request, token && { authorization: `Bearer ${token}` });
   }
 
   advance(milliseconds) {
@@ -51,13 +38,8 @@ export class Town {
 
   async customer({ operator, ...profile } = {}) {
     const number = ++this.people;
-    const identity = await this.request({
-      method: 'POST',
-      url: '/stand-in/identity',
-      body: { subject: `person-${number}`, operator },
-    });
-    const session = await this.request({ method: 'POST', url: '/auth/session', body: identity });
-    const api = createClient((request) => this.request(request, session.token));
+    const session = await this.server.signIn(`person-${number}`, operator);
+    const api = this.server.client(session.token);
     const me = await api.putMe({
       body: { name: `Sample Person ${number}`, phone: `+${447700900000 + number}`, ...profile },
     });

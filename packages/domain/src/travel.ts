@@ -16,7 +16,7 @@ export interface Commitment extends Span, Route {}
 const CELLS_PER_DEGREE = 100;
 
 /** To about a kilometre, so that probing the open starts cannot find anyone's door. */
-function blurred({ lat, lon }: Point): Point {
+export function blurred({ lat, lon }: Point): Point {
   const round = (degrees: number): number =>
     Math.round(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
   return { lat: round(lat), lon: round(lon) };

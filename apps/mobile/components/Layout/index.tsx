@@ -14,7 +14,11 @@ export function Column({ gap = 12, align, justify, grow, style, ...props }: Stac
   return (
     <View
       {...props}
-      style={[{ gap, alignItems: align, justifyContent: justify }, grow && { flex: 1 }, style]}
+      style={[
+        { rowGap: gap, columnGap: gap, alignItems: align, justifyContent: justify },
+        grow && { flex: 1 },
+        style,
+      ]}
     />
   );
 }

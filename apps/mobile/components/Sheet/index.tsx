@@ -14,6 +14,7 @@ import { Column, Row } from '@/components/Layout';
 import { Heading } from '@/components/Text';
 import { colours, columnWidths, GUTTER, radii } from '@/constants/theme';
 import { Dialog } from './Dialog';
+import { unscrollable } from './unscrollable';
 
 export interface SheetProps {
   open: boolean;
@@ -122,7 +123,7 @@ function ClosingScrim({ style }: BottomSheetBackdropProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  column: { maxWidth: columnWidths.phone, marginHorizontal: 'auto' },
+  column: { maxWidth: columnWidths.phone, marginHorizontal: 'auto', ...unscrollable },
   content: { gap: 12, paddingHorizontal: GUTTER },
   cross: { marginRight: -8 },
   footer: { marginTop: 4 },

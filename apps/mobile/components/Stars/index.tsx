@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
 import { colours } from '@/constants/theme';
 
 const SCALE = [1, 2, 3, 4, 5];
@@ -50,6 +51,27 @@ export function StarChoice({
           <Star lit={count <= stars} size={28} />
         </Tappable>
       ))}
+    </Row>
+  );
+}
+
+export function RatingSummary({
+  ratingAvg,
+  ratingCount,
+}: {
+  ratingAvg: number;
+  ratingCount: number;
+}): ReactNode {
+  const { t } = useTranslation();
+  const isRated = ratingCount > 0;
+  return (
+    <Row gap={4}>
+      <Star lit={isRated} size={14} />
+      <Text size="small" tone={isRated ? 'ink' : 'muted'}>
+        {isRated
+          ? t('trips.rating.average', { average: ratingAvg, count: ratingCount })
+          : t('trips.rating.none')}
+      </Text>
     </Row>
   );
 }

@@ -19,6 +19,8 @@ export const common = {
   reconnecting: 'We cannot reach the server. This page will load when we can.',
   unexpected: 'Something went wrong. Try again.',
   unsaved: { title: 'Discard your changes?', discard: 'Discard', stay: 'Keep editing' },
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
   minutes: '{{count}} min',
   km: '{{km, number(maximumFractionDigits: 1)}} km',
   carClass: { economy: 'Economy', comfort: 'Comfort', van: 'Van', custom: 'Custom vehicle' },

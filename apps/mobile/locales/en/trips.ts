@@ -16,6 +16,11 @@ export const trips = {
   },
   rating: {
     ask: { lesson: 'How was your lesson?', ride: 'How was your ride?' },
+    average_one:
+      '{{average, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} ({{count}} rating)',
+    average_other:
+      '{{average, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} ({{count}} ratings)',
+    none: 'No ratings yet',
     yours: 'Your rating',
     stars_one: '{{count}} star',
     stars_other: '{{count}} stars',
@@ -25,11 +30,10 @@ export const trips = {
     thanks: 'Thank you for your rating.',
   },
   pickup: 'Pickup',
-  dropOff: 'Drop-off',
-  destination: 'Destination',
   note: 'Note',
   deletedAccount: 'Deleted account',
-  call: 'Call {{name}}',
+  call: 'Call',
+  booking: 'Booking',
   answerBy: {
     customer: 'The instructor has until {{time}} to accept. We will tell you either way.',
     provider: 'Answer by {{time}}, or the request is declined.',

@@ -21,6 +21,8 @@ export const common: typeof en.common = {
   reconnecting: 'No podemos conectar con el servidor. Esta página se cargará en cuanto podamos.',
   unexpected: 'Algo ha fallado. Inténtalo de nuevo.',
   unsaved: { title: '¿Descartar los cambios?', discard: 'Descartar', stay: 'Seguir editando' },
+  previousWeek: 'Semana anterior',
+  nextWeek: 'Semana siguiente',
   minutes: '{{count}} min',
   km: '{{km, number(maximumFractionDigits: 1)}} km',
   carClass: {

@@ -18,6 +18,11 @@ export const trips: typeof en.trips = {
   },
   rating: {
     ask: { lesson: '¿Qué tal la clase?', ride: '¿Qué tal el viaje?' },
+    average_one:
+      '{{average, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} ({{count}} valoración)',
+    average_other:
+      '{{average, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} ({{count}} valoraciones)',
+    none: 'Sin valoraciones',
     yours: 'Tu valoración',
     stars_one: '{{count}} estrella',
     stars_other: '{{count}} estrellas',
@@ -27,11 +32,10 @@ export const trips: typeof en.trips = {
     thanks: 'Gracias por tu valoración.',
   },
   pickup: 'Recogida',
-  dropOff: 'Lugar de fin',
-  destination: 'Destino',
   note: 'Nota',
   deletedAccount: 'Cuenta eliminada',
-  call: 'Llamar a {{name}}',
+  call: 'Llamar',
+  booking: 'Reserva',
   answerBy: {
     customer: 'El instructor puede aceptar hasta el {{time}}. Te avisaremos en cualquier caso.',
     provider: 'Responde antes del {{time}} o la solicitud se rechazará.',

@@ -1,0 +1,94 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { announce } from '@/components/Banner';
+import { Button, GlyphButton } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { LeaveGuard } from '@/components/LeaveGuard';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useFormats } from '@/hooks/useFormats';
+import { DetailsStep } from './DetailsStep';
+import { TimeStep } from './TimeStep';
+import { useBooking, type BookingSubject } from './useBooking';
+
+export function BookingSteps(subject: BookingSubject): ReactNode {
+  const { t } = useTranslation();
+  const { dayAndTime, money } = useFormats();
+  const navigation = useNavigation();
+  const booking = useBooking(subject);
+  const { purpose, quote, pickup, sent, moves, failure } = booking;
+  const [choosingTime, setChoosingTime] = useState(purpose === 'new' || purpose === 'move');
+  const needsAnswer = purpose === 'new' || purpose === 'again' || moves;
+  const title = t(`booking.title.${purpose}`);
+
+  useEffect(() => {
+    if (!sent) return;
+    announce({ message: t(needsAnswer ? 'booking.requested' : 'booking.changed') });
+    navigation.dispatch(
+      StackActions.popTo('Tabs', { screen: 'Bookings', params: { when: 'upcoming' } }),
+    );
+  }, [sent, needsAnswer, navigation, t]);
+
+  function goOn(): void {
+    // From here the pickup stays put, even if it was following the phone.
+    booking.choose({ ...(pickup && { pickup }), placesChanged: false });
+    setChoosingTime(false);
+  }
+
+  return (
+    <>
+      {choosingTime ? (
+        <Screen
+          key="time"
+          title={title}
+          footer={
+            <>
+              {quote && (
+                <Text centred size="small" weight="semibold">
+                  {dayAndTime(quote.start)} · {money(quote.priceCash)}
+                </Text>
+              )}
+              <Button online label={t('common.continue')} disabled={!quote} onPress={goOn} />
+            </>
+          }
+        >
+          <TimeStep booking={booking} />
+        </Screen>
+      ) : (
+        <Screen
+          key="details"
+          title={title}
+          {...((purpose === 'new' || purpose === 'move') && {
+            left: (
+              <GlyphButton
+                icon="arrow-back"
+                label={t('common.back')}
+                onPress={() => setChoosingTime(true)}
+              />
+            ),
+          })}
+          footer={
+            <>
+              {quote && failure && <Callout signal="danger" message={failure.message} />}
+              <Button
+                online
+                label={t('booking.confirm')}
+                disabled={!quote || !pickup}
+                busy={booking.sending}
+                onPress={booking.confirm}
+              />
+            </>
+          }
+        >
+          <DetailsStep booking={booking} onChangeTime={() => setChoosingTime(true)} />
+        </Screen>
+      )}
+      <LeaveGuard
+        unsaved={
+          !sent && Boolean(booking.noteTyped) && booking.note !== (subject.lesson?.note ?? '')
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+/** On a phone, hidden overflow never scrolls. */
+export const unscrollable = {};

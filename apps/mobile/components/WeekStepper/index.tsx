@@ -1,0 +1,39 @@
+import { addDays, type LocalDate } from '@dlt/domain/calendar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GlyphButton } from '@/components/Button';
+import { Row } from '@/components/Layout';
+import { Heading } from '@/components/Text';
+import { useFormats } from '@/hooks/useFormats';
+
+interface WeekStepperProps {
+  monday: LocalDate;
+  onChange: (monday: LocalDate) => void;
+  /** The earliest and latest Mondays that it goes to. */
+  first?: LocalDate;
+  last?: LocalDate;
+}
+
+export function WeekStepper({ monday, onChange, first, last }: WeekStepperProps): ReactNode {
+  const { t } = useTranslation();
+  const { date } = useFormats();
+  return (
+    <Row>
+      <GlyphButton
+        icon="chevron-back"
+        label={t('common.previousWeek')}
+        disabled={monday === first}
+        onPress={() => onChange(addDays(monday, -7))}
+      />
+      <Heading centred grow size="body" aria-live="polite">
+        {date(monday, { day: 'numeric', month: 'short' })} – {date(addDays(monday, 6))}
+      </Heading>
+      <GlyphButton
+        icon="chevron-forward"
+        label={t('common.nextWeek')}
+        disabled={monday === last}
+        onPress={() => onChange(addDays(monday, 7))}
+      />
+    </Row>
+  );
+}
