@@ -11,7 +11,8 @@ interface MyPlace extends ReturnType<typeof useMyPosition> {
   /** My position under its nearest address, if I am in the region. */
   place: Place | undefined;
   isOutOfTown: boolean;
-  isRough: boolean;
+  /** How far out my position may be, when that is too far to trust. */
+  roughMetres: number | undefined;
 }
 
 export function useMyPlace(): MyPlace {
@@ -19,12 +20,13 @@ export function useMyPlace(): MyPlace {
   const { position, locating, ...permission } = useMyPosition();
   const inTown = position && isWithin(position, bounds) ? position : null;
   const place = usePlaceAt(inTown);
+  const metres = Math.ceil(position?.accuracy ?? 0);
   return {
     ...permission,
     position,
     place,
     locating: locating || (inTown !== null && !place),
     isOutOfTown: position !== inTown,
-    isRough: (position?.accuracy ?? 0) > ROUGH_METRES,
+    roughMetres: metres > ROUGH_METRES ? metres : undefined,
   };
 }

@@ -19,6 +19,8 @@ export function whereaboutsOf(place: Place): string {
   return place.address.startsWith(`${name}, `) ? place.address.slice(name.length + 2) : place.address;
 }
 
+export const inFull = (place: Place): string => [nameOf(place), whereaboutsOf(place)].filter(Boolean).join(', ');
+
 /** Exactly this point, under a known place's name if there is one. */
 export function placeAt({ lat, lon }: Point, named?: Place): Place {
   const address = `${lat.toFixed(5)}, ${lon.toFixed(5)}`;

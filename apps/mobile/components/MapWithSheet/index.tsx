@@ -10,23 +10,23 @@ import { useSize } from '@/hooks/useSize';
 const HANDLE_HEIGHT = 16;
 /** What still shows of a sheet that has been pulled down. */
 const LOWERED_HEIGHT = 76;
-/** Past this share of the screen, the sheet scrolls. */
-const GREATEST_SHARE = 0.64;
 
 interface MapWithSheetProps {
   /** A TownMap, or a small component that draws one. */
   map: ReactNode;
   /** Actions that stay in view below the sheet. */
   footer?: ReactNode;
+  /** Past this share of the height, the sheet scrolls. */
+  share?: number;
 }
 
 /** A full-bleed map under a sheet that fits its content, and can be pulled down out of the way. */
-export function MapWithSheet({ map, footer, children }: PropsWithChildren<MapWithSheetProps>): ReactNode {
+export function MapWithSheet({ map, footer, share = 0.64, children }: PropsWithChildren<MapWithSheetProps>): ReactNode {
   const [stage, measureStage] = useSize();
   const [content, measureContent] = useSize();
   const [lowered, setLowered] = useState(false);
 
-  const greatest = (stage?.height ?? 0) * GREATEST_SHARE;
+  const greatest = (stage?.height ?? 0) * share;
   const raisedHeight = Math.ceil(Math.min(greatest, (content?.height ?? greatest / 2) + HANDLE_HEIGHT));
   const loweredHeight = Math.min(LOWERED_HEIGHT, raisedHeight / 2);
 

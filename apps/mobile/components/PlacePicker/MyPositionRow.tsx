@@ -11,7 +11,7 @@ import type { Picking } from './shared';
 export function MyPositionRow({ onPick, onPin }: Picking): ReactNode {
   const { t } = useTranslation();
   const { name: region } = useRegion();
-  const { place, position, access, locating, isOutOfTown, isRough, ask } = useMyPlace();
+  const { place, position, access, locating, isOutOfTown, roughMetres, ask } = useMyPlace();
   const row = { icon: 'navigate-outline', title: t('places.myPosition'), accessory: null } as const;
 
   if (locating) return <ListRow {...row} detail={t('places.locating')} />;
@@ -25,7 +25,7 @@ export function MyPositionRow({ onPick, onPin }: Picking): ReactNode {
     <ListRow
       {...row}
       detail={metres ? t('places.accuracy', { name, metres }) : name}
-      onPress={() => (isRough ? onPin({ point: place, roughMetres: metres }) : onPick(place))}
+      onPress={() => (roughMetres ? onPin({ point: place, roughMetres }) : onPick(place))}
     />
   );
 }

@@ -6,7 +6,7 @@ import type { IconName } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { colours } from '@/constants/theme';
-import { nameOf, whereaboutsOf } from '@/utils/places';
+import { inFull, nameOf, whereaboutsOf } from '@/utils/places';
 import type { Picking } from './shared';
 
 interface PlaceRowProps extends Picking {
@@ -25,7 +25,7 @@ export function PlaceRow({ place, icon, savedAs, note, onPick, onPin }: PlaceRow
       <ListRow
         icon={icon}
         title={name}
-        detail={savedAs ? place.address : whereaboutsOf(place)}
+        detail={savedAs ? inFull(place) : whereaboutsOf(place)}
         accessory={null}
         onPress={() => onPick(place, note)}
         style={{ flex: 1 }}

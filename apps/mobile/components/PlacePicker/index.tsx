@@ -28,7 +28,7 @@ function OpenPicker({ onClose, title, purpose = 'pickup', value, startPin, onPic
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [pin, setPin] = useState(startPin);
-  const goBack = (): void => (pin === startPin ? onClose() : setPin(undefined));
+  const goBack = (): void => (pin && !startPin ? setPin(undefined) : onClose());
 
   const picking: Picking = {
     onPick(place, note) {

@@ -28,11 +28,9 @@ export const places = {
   pickups: {
     title: 'Pickup preferences',
     intro: 'Save the places where you are picked up, each with a note on how to find you.',
-    kind: { home: 'Home', school: 'School', custom: 'Other' },
+    kind: { home: 'Home', school: 'School' },
     add: { home: 'Add home', school: 'Add school', custom: 'Add a place' },
     edit: 'Edit place',
-    editNamed: 'Edit {{name}}',
-    kindLabel: 'Kind of place',
     name: 'Name',
     address: 'Address',
     note: 'Note for the instructor or driver',

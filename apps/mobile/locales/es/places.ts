@@ -30,11 +30,9 @@ export const places: typeof en.places = {
   pickups: {
     title: 'Preferencias de recogida',
     intro: 'Guarda los lugares donde te recogen, cada uno con una nota para encontrarte.',
-    kind: { home: 'Casa', school: 'Centro de estudios', custom: 'Otro' },
+    kind: { home: 'Casa', school: 'Centro de estudios' },
     add: { home: 'Añadir casa', school: 'Añadir centro de estudios', custom: 'Añadir un lugar' },
     edit: 'Editar lugar',
-    editNamed: 'Editar {{name}}',
-    kindLabel: 'Tipo de lugar',
     name: 'Nombre',
     address: 'Dirección',
     note: 'Nota para quien te recoge',

@@ -1,3 +1,41 @@
 import type * as en from '../en';
 
-export const ride: typeof en.ride = {};
+export const ride: typeof en.ride = {
+  home: {
+    map: 'Mapa de donde estás',
+    greeting: 'Hola, {{name}}',
+    lesson: 'Reservar una clase',
+    lessonDetail: 'Instructores certificados',
+    ride: 'Pedir un viaje',
+    rideDetail: 'Un taxi, ahora mismo',
+    noBookings: 'No tienes reservas próximas',
+    bookingsUnknown: 'No hemos podido consultar tus reservas.',
+    showMe: 'Mostrar mi ubicación',
+    rideTo: 'Viaje a {{name}}',
+    lessonWith: 'Clase con {{name}}',
+    follow: 'Seguir en directo',
+  },
+  map: 'Mapa de tu viaje',
+  pickup: 'Recogida',
+  destination: 'Destino',
+  unset: { pickup: '¿Dónde estás?', destination: '¿Adónde vas?' },
+  choose: { pickup: 'Elegir la recogida', destination: 'Elegir el destino', type: 'Elegir el tipo de vehículo' },
+  carClass: 'Categoría del coche',
+  about: {
+    economy: 'Coches para el día a día',
+    comfort: 'Más nuevos y amplios',
+    van: 'Para grupos y equipaje',
+    custom: 'Silla de ruedas, mascotas y más',
+  },
+  drive: '{{minutes}} min aprox. · {{km, number(maximumFractionDigits: 1)}} km · precios estimados',
+  cashOnly: 'Solo efectivo',
+  vehicleType: 'Tipo de vehículo',
+  customRequest: '¿Qué necesitas? (opcional)',
+  customRequestHint: 'Los conductores lo leen antes de aceptar.',
+  addNote: 'Añadir nota',
+  note: 'Nota para el conductor',
+  request: 'Pedir {{carClass}}',
+  requestCustom: 'Pedir este vehículo',
+  alreadyRiding: 'Ya tienes un viaje. Termínalo o cancélalo antes de pedir otro.',
+  follow: 'Seguir tu viaje',
+};

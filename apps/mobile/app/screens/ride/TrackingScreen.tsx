@@ -1,7 +1,32 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { Trip } from '@dlt/domain/contract/trips';
+import { UNFINISHED } from '@dlt/domain/statuses';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded, visibleData } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
+import { useGetTripQuery } from '@/store/trips';
+import { Ending } from './tracking/Ending';
+import { LiveTrip } from './tracking/LiveTrip';
 
-export function TrackingScreen(_props: StaticScreenProps<{ tripId: string }>): ReactNode {
-  return <Screen title="Tracking" />;
+/** A customer's ride or lesson, from the search for a car to the cash at the end. */
+export function TrackingScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactNode {
+  const { t } = useTranslation();
+  const query = useGetTripQuery({ params: { id: route.params.tripId } });
+  const trip = visibleData(query);
+
+  if (!trip)
+    return (
+      <Screen title={t('tracking.loadingTitle')}>
+        <Loaded query={query}>{() => null}</Loaded>
+      </Screen>
+    );
+  if (trip.side === 'provider') return <ToJobPanel trip={trip} />;
+  return UNFINISHED.includes(trip.status) ? <LiveTrip key={trip.id} trip={trip} /> : <Ending trip={trip} />;
+}
+
+function ToJobPanel({ trip: { id } }: { trip: Trip }): null {
+  const navigation = useNavigation();
+  useEffect(() => navigation.dispatch(StackActions.replace('Job', { tripId: id })), [navigation, id]);
+  return null;
 }

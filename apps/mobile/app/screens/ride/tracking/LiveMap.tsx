@@ -1,0 +1,23 @@
+import type { Trip } from '@dlt/domain/contract/trips';
+import type { Place } from '@dlt/domain/contract/values';
+import { ABOARD, BEFORE_PICKUP } from '@dlt/domain/statuses';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TownMap, type MapPin } from '@/components/TownMap';
+import { useLive } from './useLive';
+
+export const lastStopOf = (trip: Trip): Place | null => (trip.kind === 'ride' ? trip.destination : trip.dropOff);
+
+export function LiveMap({ trip }: { trip: Trip }): ReactNode {
+  const { t } = useTranslation();
+  const car = useLive(trip.id, 'position');
+  const { status, pickup } = trip;
+  const lastStop = lastStopOf(trip);
+
+  const pins: MapPin[] = [];
+  const isPickupBehind = ABOARD.includes(status) && lastStop;
+  if (pickup && !isPickupBehind) pins.push({ kind: 'pickup', point: pickup });
+  if (lastStop && !BEFORE_PICKUP.includes(status)) pins.push({ kind: 'destination', point: lastStop });
+
+  return <TownMap label={t('tracking.map')} car={car} pins={pins} line={pins.map(({ point }) => point)} />;
+}
