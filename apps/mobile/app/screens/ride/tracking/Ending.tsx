@@ -19,6 +19,7 @@ import { CarPicture } from '../CarPicture';
 import { orderOf, useRequestRide, type RideOrder } from '../useRequestRide';
 import { DetailsButton } from './DetailsButton';
 import { lastStopOf } from './LiveMap';
+import { stageOf } from './stage';
 
 export function Ending({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
@@ -30,14 +31,20 @@ export function Ending({ trip }: { trip: Trip }): ReactNode {
     <Screen
       title={t(`tracking.title.${kind}`)}
       right={<DetailsButton tripId={id} />}
-      footer={unserved ? <SecondTry tripId={id} order={unserved} /> : <Button label={t('common.done')} onPress={goBack} />}
+      footer={
+        unserved ? (
+          <SecondTry tripId={id} order={unserved} />
+        ) : (
+          <Button label={t('common.done')} onPress={goBack} />
+        )
+      }
     >
       <Column align="center" gap={8}>
         <View style={[styles.disc, status === 'completed' && styles.arrived]}>
           <CarPicture kind={kind === 'ride' ? 'taxi' : 'lesson'} width={100} />
         </View>
         <Heading centred size="display" aria-live="polite">
-          {t(`tracking.headline.${status}`, { context: kind })}
+          {t(`tracking.headline.${stageOf(trip)}`)}
         </Heading>
         <StatusBadge status={status} />
         {unserved && (
@@ -85,7 +92,14 @@ function SecondTry({ tripId, order }: { tripId: string; order: RideOrder }): Rea
 }
 
 const styles = StyleSheet.create({
-  disc: { width: 128, height: 128, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colours.fill },
+  disc: {
+    width: 128,
+    height: 128,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colours.fill,
+  },
   arrived: { backgroundColor: colours.accentTint },
   cash: { alignItems: 'center' },
 });

@@ -15,16 +15,13 @@ import { accentGradient, colours, radii } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
 import { useNow } from '@/hooks/useNow';
 import { endOf, startOf } from '@/utils/trips';
+import { stageOf } from './stage';
 import { useLive } from './useLive';
 
 interface Outlook {
   detail: string;
   minutes?: { count: number; until: 'arrival' | 'end' };
 }
-
-/** A search that ends later than the first would have was begun by a driver cancelling. */
-const isSearchingAgain = ({ status, requestedAt, expiresAt }: Trip): boolean =>
-  status === 'searching' && between(new Date(requestedAt), new Date(expiresAt ?? requestedAt)) > SEARCH_LASTS;
 
 function useOutlook(trip: Trip): Outlook {
   const { t } = useTranslation();
@@ -33,9 +30,11 @@ function useOutlook(trip: Trip): Outlook {
   const etaMin = useLive(trip.id, 'etaMin');
   const { status } = trip;
 
-  if (isSearchingAgain(trip)) return { detail: t('tracking.detail.searchingAgain') };
-  if (status === 'searching' || status === 'arrived') return { detail: t(`tracking.detail.${status}`) };
-  if (!UNDER_WAY.includes(status)) return { detail: t('tracking.detail.notSetOff', { when: dayAndTime(startOf(trip)) }) };
+  const stage = stageOf(trip);
+  if (stage === 'searching' || stage === 'searchingAgain' || stage === 'arrived')
+    return { detail: t(`tracking.detail.${stage}`) };
+  if (!UNDER_WAY.includes(status))
+    return { detail: t('tracking.detail.notSetOff', { when: dayAndTime(startOf(trip)) }) };
 
   if (trip.status === 'in_progress') {
     const end = endOf({ ...trip, start: trip.startedAt ?? trip.start });
@@ -48,7 +47,10 @@ function useOutlook(trip: Trip): Outlook {
   if (!etaMin) return { detail: t('tracking.detail.noPosition') };
   const arrival = { time: time(plus(now, etaMin * MINUTE)) };
   return {
-    detail: t(status === 'on_trip' ? 'tracking.detail.dropOffAt' : 'tracking.detail.pickupAt', arrival),
+    detail: t(
+      status === 'on_trip' ? 'tracking.detail.dropOffAt' : 'tracking.detail.pickupAt',
+      arrival,
+    ),
     minutes: { count: etaMin, until: 'arrival' },
   };
 }
@@ -57,14 +59,14 @@ function useOutlook(trip: Trip): Outlook {
 export function Progress({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const { detail, minutes } = useOutlook(trip);
-  const { id, kind, status, expiresAt } = trip;
+  const { id, status, expiresAt } = trip;
 
   return (
     <Column gap={8}>
       <Row wrap align="flex-start">
         <Column gap={6} style={styles.words}>
           <Heading size="title" aria-live="polite">
-            {t(`tracking.headline.${isSearchingAgain(trip) ? 'searchingAgain' : status}`, { context: kind })}
+            {t(`tracking.headline.${stageOf(trip)}`)}
           </Heading>
           <Row wrap gap={6}>
             <StatusBadge status={status} />
@@ -74,7 +76,12 @@ export function Progress({ trip }: { trip: Trip }): ReactNode {
           </Row>
         </Column>
         {minutes && (
-          <View accessible role="timer" aria-label={t(`tracking.minutesTo.${minutes.until}`, { count: minutes.count })} style={styles.minutes}>
+          <View
+            accessible
+            role="timer"
+            aria-label={t(`tracking.minutesTo.${minutes.until}`, { count: minutes.count })}
+            style={styles.minutes}
+          >
             <Text size="title" weight="bold" tone="inverse">
               {minutes.count}
             </Text>
@@ -100,7 +107,12 @@ function SearchBar({ endsAt }: { endsAt: string }): ReactNode {
   const left = between(useNow(SECOND / 2), new Date(endsAt));
   const percent = Math.min(100, Math.max(4, 100 * (1 - left / SEARCH_LASTS)));
   return (
-    <View role="progressbar" aria-label={t('tracking.searchProgress')} aria-valuenow={Math.round(percent)} style={styles.track}>
+    <View
+      role="progressbar"
+      aria-label={t('tracking.searchProgress')}
+      aria-valuenow={Math.round(percent)}
+      style={styles.track}
+    >
       <LinearGradient {...accentGradient} style={[styles.track, { width: `${percent}%` }]} />
     </View>
   );
