@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { nameOf, whereaboutsOf } from '@/utils/places';
 
 interface ItineraryProps {
   from: Place | null;
@@ -27,8 +28,8 @@ interface StopProps {
   place: Place;
 }
 
-function Stop({ icon, caption, place: { label, address } }: StopProps): ReactNode {
-  const isNamed = !address.startsWith(label);
+function Stop({ icon, caption, place }: StopProps): ReactNode {
+  const whereabouts = whereaboutsOf(place);
   return (
     <Row gap={12}>
       <Icon name={icon} size={22} />
@@ -36,10 +37,10 @@ function Stop({ icon, caption, place: { label, address } }: StopProps): ReactNod
         <Text size="caption" tone="muted">
           {caption}
         </Text>
-        <Text weight="medium">{isNamed ? label : address}</Text>
-        {isNamed && address ? (
+        <Text weight="medium">{nameOf(place)}</Text>
+        {whereabouts ? (
           <Text size="small" tone="muted">
-            {address}
+            {whereabouts}
           </Text>
         ) : null}
       </Column>

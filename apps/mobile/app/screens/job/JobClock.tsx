@@ -7,6 +7,11 @@ import { useFormats } from '@/hooks/useFormats';
 import { useNow } from '@/hooks/useNow';
 import { endOf } from '@/utils/trips';
 
+function stopwatch(milliseconds: number): string {
+  const seconds = Math.floor((milliseconds % MINUTE) / SECOND);
+  return `${Math.floor(milliseconds / MINUTE)}:${String(seconds).padStart(2, '0')}`;
+}
+
 /** The time that matters at this step: when the lesson is, how long the wait has been, what is left. */
 export function JobClock({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +21,7 @@ export function JobClock({ trip }: { trip: Trip }): ReactNode {
   function reading(): string | null {
     if (trip.status === 'arrived' && trip.arrivedAt) {
       const waited = Math.max(0, between(new Date(trip.arrivedAt), now));
-      return t('job.waiting', { count: Math.floor(waited / MINUTE) });
+      return t('job.waiting', { time: stopwatch(waited) });
     }
     if (trip.kind === 'ride') return null;
     if (!trip.startedAt) return `${dayAndTime(trip.start)}–${time(endOf(trip))}`;

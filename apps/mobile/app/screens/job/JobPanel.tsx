@@ -14,9 +14,11 @@ import { StatusBadge } from '@/components/StatusBadge';
 import { Heading, Text } from '@/components/Text';
 import { TownMap } from '@/components/TownMap';
 import { dial } from '@/device/dial';
+import { PING_INTERVAL } from '@/device/location/shared';
 import { navigateTo } from '@/device/navigateTo';
 import { useFormats } from '@/hooks/useFormats';
-import { useGetCustomerLocationQuery, useGetProviderLocationQuery } from '@/store/trips';
+import { useMyPosition } from '@/hooks/useMyPosition';
+import { useGetCustomerLocationQuery } from '@/store/trips';
 import { JobClock } from './JobClock';
 import { NextStep } from './NextStep';
 import { OtherSteps } from './OtherSteps';
@@ -50,12 +52,12 @@ export function JobPanel({ trip }: { trip: Trip }): ReactNode {
           <JobClock trip={trip} />
         </Row>
       </Column>
+      <Contact place={nextStopOf(trip)} phone={trip.customer?.phone} />
       <Itinerary
         from={nextStopOf(trip) === trip.pickup ? trip.pickup : null}
         to={dropOffOf(trip)}
       />
       {notes ? <Callout icon="chatbox-outline" message={notes} /> : null}
-      <Contact place={nextStopOf(trip)} phone={trip.customer?.phone} />
       <OtherSteps trip={trip} />
     </MapWithSheet>
   );
@@ -63,12 +65,13 @@ export function JobPanel({ trip }: { trip: Trip }): ReactNode {
 
 function JobMap({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
-  const thisTrip = { params: { id: trip.id }, query: {} };
-  const car = useGetProviderLocationQuery(thisTrip, { skip: !UNDER_WAY.includes(trip.status) })
-    .currentData?.position;
-  const customer = useGetCustomerLocationQuery(thisTrip, {
-    skip: !BEFORE_PICKUP.includes(trip.status),
-  }).currentData?.position;
+  const car = useMyPosition(PING_INTERVAL).position;
+  const customer = useGetCustomerLocationQuery(
+    { params: { id: trip.id }, query: {} },
+    {
+      skip: !BEFORE_PICKUP.includes(trip.status),
+    },
+  ).currentData?.position;
   const dropOff = dropOffOf(trip);
   const pins = [
     trip.pickup && ({ kind: 'pickup', point: trip.pickup } as const),

@@ -74,11 +74,20 @@ export async function moveTrip(
   const changes = { ...stampsFor(before, change.status, now), ...change };
   const changed = { ...before, ...changes };
   const people = await selectPeopleOn(tx.db, [changed]);
+  const provider = people.get(changed.providerId);
+  // A withdrawal spared this lesson only because it was under way.
+  if (change.status === 'confirmed' && provider?.provider?.status !== 'verified')
+    return moveTrip(
+      tx,
+      before,
+      { status: 'cancelled', endCause: 'verification_withdrawn' },
+      'system',
+    );
 
   const after = await updateTrip(tx.db, before.id, {
     ...changes,
     ...timersFor(changed, now),
-    vehicle: vehicleFor(changed, people.get(changed.providerId)),
+    vehicle: vehicleFor(changed, provider),
   }).catch(explaining({ one_job_per_provider: alreadyOnAJob }));
 
   await tellOfMove(tx, { before, after, mover, people });

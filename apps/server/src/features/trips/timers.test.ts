@@ -43,3 +43,19 @@ test('a forgotten ride completes with its fare still to record', async ({ town }
   await town.advance(3 * HOUR + 6 * MINUTE);
   expect(await seenBy(rider, ride)).toMatchObject({ status: 'completed', fareCash: null });
 });
+
+test('an early set-off does not keep a lesson with an instructor who was withdrawn', async ({
+  town,
+}) => {
+  const { learner, instructor, lesson } = await lessonAt(town, 'en_route', { inHours: 30 });
+  const { api } = await town.operator();
+  await api.reviewProvider({
+    params: { userId: instructor.id },
+    body: { decision: 'withdrawn', reason: 'Certificate revoked' },
+  });
+  await town.advance(HOUR);
+  expect(await seenBy(learner, lesson)).toMatchObject({
+    status: 'cancelled',
+    endCause: 'verification_withdrawn',
+  });
+});

@@ -7,7 +7,7 @@ import { overdueNotice } from './notices';
 import { closingStatus } from './oversight';
 
 function whenTimeRunsOut(trip: TripRow): TripChange {
-  if (trip.status === 'searching') return { status: 'no_driver' };
+  if (trip.status === 'searching') return { status: 'no_driver', cancelReason: null };
   if (trip.status === 'requested') return { status: 'declined', endCause: 'unanswered' };
   if (trip.status === 'confirmed') return { status: 'cancelled', endCause: 'not_held' };
   if (setOffLapsesAt(trip)) return { status: 'confirmed' };
