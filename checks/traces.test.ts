@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { straightKm } from '@dlt/domain/geo';
 import { between, MINUTE } from '@dlt/domain/time';
 import { describe, expect } from 'vitest';
+import { settingsFile } from '../apps/server/src/runtime/settings';
 import { test } from '../apps/server/test/town';
 import { carOnItsWay } from '../apps/server/test/tracking';
 
@@ -22,7 +23,9 @@ function readTrace(file) {
 
 /** Sends each fix at its own moment, toward the farthest point, and notes what the rider sees. */
 async function replay(town, fixes) {
-  const goal = fixes.reduce((far, fix) => (straightKm(fixes[0], fix) > straightKm(fixes[0], far) ? fix : far));
+  const goal = fixes.reduce((far, fix) =>
+    straightKm(fixes[0], fix) > straightKm(fixes[0], far) ? fix : far,
+  );
   const { ping, look, notices } = await carOnItsWay(town, {
     provider: await town.driver(),
     kind: 'ride',
@@ -37,22 +40,35 @@ async function replay(town, fixes) {
     await town.advanceTo(+time + shift);
     await ping(fix);
     const { position, etaMin } = await look();
-    const shown = position?.at === town.now().toISOString() && position.lat === fix.lat && position.lon === fix.lon;
+    const shown =
+      position?.at === town.now().toISOString() &&
+      position.lat === fix.lat &&
+      position.lon === fix.lon;
     views.push({ shown, etaMin, minutesLeft: between(town.now(), arrival) / MINUTE });
   }
-  const warnings = (await notices('nearly_there')).map(({ sentAt }) => between(new Date(sentAt), arrival) / MINUTE);
+  const warnings = (await notices('nearly_there')).map(
+    ({ sentAt }) => between(new Date(sentAt), arrival) / MINUTE,
+  );
   return { views, warnings };
 }
 
 function etaError(views, withinMinutes) {
   const errors = views
-    .filter(({ etaMin, minutesLeft }) => etaMin !== null && minutesLeft >= 0 && minutesLeft <= withinMinutes)
+    .filter(
+      ({ etaMin, minutesLeft }) =>
+        etaMin !== null && minutesLeft >= 0 && minutesLeft <= withinMinutes,
+    )
     .map(({ etaMin, minutesLeft }) => Math.abs(etaMin - minutesLeft))
     .sort((a, b) => a - b);
   return `median ${errors[errors.length >> 1].toFixed(1)}, worst ${errors.at(-1).toFixed(1)}`;
 }
 
 describe.each(files)('%s', (file) => {
+  // Rate limits go by the real clock, and a whole drive is replayed in seconds.
+  test.override({
+    overrides: { settings: settingsFile.parse({ limits: { requestsPerMinute: 1e6 } }) },
+  });
+
   test('is shown nearly whole, with one timely "about 2 minutes away"', async ({ town }) => {
     const { views, warnings } = await replay(town, readTrace(file));
     const shown = views.filter((view) => view.shown).length;
