@@ -181,6 +181,18 @@ describe('water', () => {
     ]);
   });
 
+  test('a lone bank, whose fellow the extract lacks, does not drown the town', async () => {
+    const drawing = smallTown();
+    drawing.way(
+      [
+        [-9000, 1100],
+        [9000, 1100],
+      ],
+      COAST,
+    );
+    expect((await waterOf(drawing))(0, 0)).toBe(false);
+  });
+
   test('a town on an island has sea all round', async () => {
     const drawing = smallTown();
     drawing.way(square(0, 0, 1100), COAST);

@@ -1,5 +1,5 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import type { Line } from '../geometry';
+import type { Line, Position } from '../geometry';
 
 const startOf = (line: Line): string => String(line[0]);
 const endOf = (line: Line): string => String(line.at(-1));
@@ -40,13 +40,13 @@ export function joinLines(lines: Line[], { mayTurn }: { mayTurn: boolean }): Lin
   return chains;
 }
 
+export const encloses = (rings: Line[], at: Position): boolean =>
+  booleanPointInPolygon(at, { type: 'Polygon', coordinates: rings });
+
 /** Gives each outline the holes that lie in it. */
 export function polygonsOf(outlines: Line[], holes: Line[]): Line[][] {
-  return outlines.map((outline) => {
-    const isInside = (hole: Line): boolean =>
-      hole
-        .slice(0, 2)
-        .every((at) => booleanPointInPolygon(at, { type: 'Polygon', coordinates: [outline] }));
-    return [outline, ...holes.filter(isInside)];
-  });
+  return outlines.map((outline) => [
+    outline,
+    ...holes.filter((hole) => hole.slice(0, 2).every((at) => encloses([outline], at))),
+  ]);
 }

@@ -1,6 +1,7 @@
 import { median, sortBy } from 'es-toolkit';
 import { AREA_LAYERS, type MapFeature, type Survey } from '../content';
-import { boxAround, holds, widened, type Box, type Position } from '../geometry';
+import { boxAround, holds, widened, type Box, type Line, type Position } from '../geometry';
+import { encloses } from './chains';
 import { clipLine, clipPolygon } from './clip';
 import { seaWithin } from './coastline';
 import type { ExtractSurvey } from './survey';
@@ -8,6 +9,7 @@ import type { ExtractSurvey } from './survey';
 const OUTLYING_SHARE = 0.01;
 const BOUNDS_MARGIN_KM = 0.2;
 const MAP_MARGIN_KM = 1.5;
+const MOST_STREETS = 0.5;
 
 /** The span of the values, without those that lie further from the bulk than the bulk is wide. */
 function spanWithoutStrays(values: number[]): [low: number, high: number] {
@@ -50,16 +52,22 @@ function inDrawingOrder(features: MapFeature[]): MapFeature[] {
   return sortBy(sized, ['order']).map(({ feature }) => feature);
 }
 
+function seaAround(box: Box, mapBox: Box, { coastlines, stretches }: ExtractSurvey): MapFeature[] {
+  // Past the town an extract has only stray pieces of coast, which would flood the land.
+  const shores = coastlines.flatMap((line) => clipLine(line, box));
+  const streetEnds = stretches.flatMap(({ line }) => line.slice(0, 1));
+  const drownsTheTown = (shape: Line[]): boolean =>
+    streetEnds.filter((at) => encloses(shape, at)).length > streetEnds.length * MOST_STREETS;
+
+  return seaWithin(mapBox, shores)
+    .filter((shape) => !drownsTheTown(shape))
+    .map((shape) => ({ layer: 'water', class: 'sea', shape }));
+}
+
 /** Keeps the places that can be booked, and enough map around them to fill a screen. */
 export function cutTo(box: Box, survey: ExtractSurvey): Survey {
   const mapBox = widened(box, MAP_MARGIN_KM);
-  // Past the town an extract has only stray pieces of coast, which would flood the land.
-  const coastlines = survey.coastlines.flatMap((line) => clipLine(line, box));
-  const sea = seaWithin(mapBox, coastlines).map((shape): MapFeature => ({
-    layer: 'water',
-    class: 'sea',
-    shape,
-  }));
+  const sea = seaAround(box, mapBox, survey);
   return {
     features: inDrawingOrder([
       ...sea,

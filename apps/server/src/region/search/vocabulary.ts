@@ -60,7 +60,7 @@ export class Vocabulary {
     }
     for (const [corrected, typos] of this.correctionsOf(typed)) {
       const doubt = DOUBT.typo + DOUBT.secondTypo * Math.max(0, typos - 1);
-      if (this.has(corrected)) allow(corrected, doubt);
+      if (corrected.length >= LETTERS_FOR_A_TYPO && this.has(corrected)) allow(corrected, doubt);
       if (typed.length < LETTERS_FOR_A_TYPO_IN_A_PREFIX || typos > 1) continue;
       for (const word of this.wordsByPrefix.get(corrected) ?? []) {
         allow(word, doubt + DOUBT.typoInPrefix);
