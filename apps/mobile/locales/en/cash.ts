@@ -5,6 +5,7 @@ export const cash = {
   received: 'Received',
   short: 'Short',
   receivedOfDue: '{{received}} of {{due}}',
+  unrecorded: '{{trips}} to record',
   quietWeek: 'No completed trips in this week.',
   unsettled: 'Still to settle',
   allSettled: 'Nobody owes you anything.',

@@ -17,7 +17,7 @@ export const family = {
       'We send no message, so give them this code yourself. They sign in with this number and enter it under Family by {{until}}.',
   },
   accept: {
-    invited: 'Someone has invited you to follow them',
+    invited: 'You are invited to follow someone',
     until: 'Open until {{until}}',
     action: 'Enter the code',
     intro: 'Ask the person who invited you. The code is on their Family screen.',
@@ -48,6 +48,7 @@ export const family = {
   },
   map: {
     open: 'View map',
+    label: 'Map of their position and trip',
     on: 'Sharing',
     paused: 'Sharing paused',
     pausedHelp: 'The map comes back by itself when they share again.',

@@ -47,7 +47,7 @@ export const settings = {
     warning: 'This happens at once and cannot be undone.',
     effects:
       'Your profile, photos, documents, saved places and family links are erased. Future lessons are cancelled. Past trips keep only their date, class, amount and stars.',
-    prompt: 'Type {{word}} to confirm',
+    prompt: 'Type {{word}}',
     done: 'Your account has been deleted.',
   },
   privacy: {
@@ -85,7 +85,7 @@ export const settings = {
     documents: {
       what: 'Documents and photos, if you drive or teach',
       who: 'You and the operator. Customers see your verified name, portrait and car, and what was checked, but never your documents.',
-      kept: 'Until they are replaced or you delete your account.',
+      kept: 'Until a week after they are replaced, or until you delete your account.',
     },
   },
 };

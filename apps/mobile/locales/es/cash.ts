@@ -7,6 +7,7 @@ export const cash: typeof en.cash = {
   received: 'Recibido',
   short: 'Falta',
   receivedOfDue: '{{received}} de {{due}}',
+  unrecorded: '{{trips}} sin anotar',
   quietWeek: 'No hay viajes terminados en esta semana.',
   unsettled: 'Por saldar',
   allSettled: 'Nadie te debe nada.',

@@ -51,6 +51,7 @@ export const family: typeof en.family = {
   },
   map: {
     open: 'Ver mapa',
+    label: 'Mapa de su posición y su viaje',
     on: 'Compartiendo',
     paused: 'Ubicación en pausa',
     pausedHelp: 'El mapa volverá solo cuando comparta de nuevo.',

@@ -50,7 +50,7 @@ export const settings: typeof en.settings = {
     warning: 'Se hace al instante y no se puede deshacer.',
     effects:
       'Se borran tu perfil, fotos, documentos, lugares guardados y vínculos familiares. Las clases futuras se cancelan. De los viajes pasados solo quedan la fecha, la categoría, el importe y las estrellas.',
-    prompt: 'Escribe {{word}} para confirmar',
+    prompt: 'Escribe {{word}}',
     done: 'Tu cuenta se ha eliminado.',
   },
   privacy: {
@@ -88,7 +88,7 @@ export const settings: typeof en.settings = {
     documents: {
       what: 'Documentos y fotos, si conduces o das clases',
       who: 'Tú y el operador. Los clientes ven tu nombre, retrato y coche verificados, y qué se comprobó, pero nunca tus documentos.',
-      kept: 'Hasta que se sustituyan o elimines tu cuenta.',
+      kept: 'Hasta una semana después de sustituirlos, o hasta que elimines tu cuenta.',
     },
   },
 };

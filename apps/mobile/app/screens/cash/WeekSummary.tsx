@@ -1,7 +1,6 @@
-import { addDays, dateAt, mondayOf } from '@dlt/domain/calendar';
+import { addDays, mondayOf } from '@dlt/domain/calendar';
 import { DAYS_IN_WEEK } from '@dlt/domain/cash';
 import type { CashWeek } from '@dlt/domain/contract/cash';
-import { MINUTE } from '@dlt/domain/time';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GlyphButton } from '@/components/Button';
@@ -9,9 +8,8 @@ import { Card } from '@/components/Card';
 import { Column, Row, Rule } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
 import { Heading, Text } from '@/components/Text';
-import { useRegion } from '@/hooks/useAccount';
 import { useFormats } from '@/hooks/useFormats';
-import { useNow } from '@/hooks/useNow';
+import { useToday } from '@/hooks/useToday';
 import { useGetCashWeekQuery } from '@/store/cash';
 import { CashChart } from './CashChart';
 
@@ -20,7 +18,7 @@ const DAY_AND_MONTH = { day: 'numeric', month: 'short' } as const;
 export function WeekSummary(): ReactNode {
   const { t } = useTranslation();
   const { date } = useFormats();
-  const today = dateAt(useNow(MINUTE), useRegion().timeZone);
+  const today = useToday();
   const [weeksBack, setWeeksBack] = useState(0);
   const monday = addDays(mondayOf(today), -weeksBack * DAYS_IN_WEEK);
   const week = useGetCashWeekQuery({ query: { week: monday } });
@@ -65,18 +63,25 @@ function DayLine({ day }: { day: CashWeek['days'][number] }): ReactNode {
   const { t } = useTranslation();
   const { date, money } = useFormats();
   return (
-    <Row wrap style={{ rowGap: 2 }}>
-      <Text size="small" weight="medium" style={{ flexGrow: 1 }}>
+    <Row wrap gap={2} align="flex-start" justify="space-between">
+      <Text size="small" weight="medium">
         {date(day.date, { weekday: 'short', day: 'numeric' })}
       </Text>
-      {day.short > 0 && (
-        <Text size="small" tone="warning" weight="medium">
-          {t('trips.cash.short', { amount: money(day.short) })}
+      <Column gap={2} align="flex-end" style={{ flexShrink: 1 }}>
+        <Text size="small" tone="muted">
+          {t('cash.receivedOfDue', { received: money(day.received), due: money(day.due) })}
         </Text>
-      )}
-      <Text size="small" tone="muted">
-        {t('cash.receivedOfDue', { received: money(day.received), due: money(day.due) })}
-      </Text>
+        {day.short > 0 && (
+          <Text size="small" tone="warning" weight="medium">
+            {t('trips.cash.short', { amount: money(day.short) })}
+          </Text>
+        )}
+        {day.unrecorded > 0 && (
+          <Text size="small" weight="medium">
+            {t('cash.unrecorded', { trips: day.unrecorded })}
+          </Text>
+        )}
+      </Column>
     </Row>
   );
 }

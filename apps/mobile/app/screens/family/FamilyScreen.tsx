@@ -51,8 +51,8 @@ export function FamilyScreen(): ReactNode {
             <Empty icon="people-outline" message={t('family.empty')} />
           ) : (
             <Column gap={24}>
-              <Section side="viewer" links={items} />
               <Section side="owner" links={items} />
+              <Section side="viewer" links={items} />
             </Column>
           )
         }

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { DAY, HOUR, MINUTE, plus } from '@dlt/domain/time';
 import { sql } from 'drizzle-orm';
 import { expect } from 'vitest';
@@ -275,4 +276,16 @@ test('an account that never made a profile can be deleted', async ({ town }) => 
   const { api, subject } = await signIn(town, 'second-thoughts');
   await api.deleteMe();
   expect(await findings(town, [subject])).toEqual({});
+});
+
+test('of a deletion and a ride request at once, exactly one goes through', async ({ town }) => {
+  for (const headStart of [0, 1, 2, 4, 8, 16, 32]) {
+    const rider = await town.customer();
+    const outcomes = await Promise.allSettled([
+      rider.api.deleteMe(),
+      setTimeout(headStart).then(() => requestRide(town, rider)),
+    ]);
+    const refusals = outcomes.flatMap(({ reason }) => reason?.status ?? []);
+    expect(refusals).toEqual([expect.toBeOneOf([401, 404, 409])]);
+  }
 });

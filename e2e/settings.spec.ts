@@ -1,0 +1,36 @@
+import { expect, test } from './support/fixtures';
+import { tap } from './support/gestures';
+
+test('settings are saved to the account, and signing out clears the device', async ({
+  town,
+  phone,
+}) => {
+  const person = await town.customer();
+  const page = await phone(person, {
+    path: 'settings',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+
+  await tap(page, 'Copy my user id');
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(person.id);
+
+  for (const name of ['Reminders', 'Family', 'Pickup code'])
+    await page.getByRole('switch', { name }).click();
+  await tap(page, /Language/);
+  await page.getByRole('radio', { name: 'Español' }).click();
+  await expect(page.getByRole('switch', { name: 'Recordatorios' })).not.toBeChecked();
+  expect(await person.api.getPreferences()).toEqual({
+    language: 'es',
+    mutedTopics: ['reminders', 'family'],
+    pickupCode: true,
+  });
+
+  await page.reload();
+  await tap(page, 'Cerrar sesión');
+  await tap(page.getByRole('dialog'), 'Cerrar sesión');
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect(person.api.getMe()).rejects.toThrow('401');
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify([localStorage, sessionStorage])))
+    .not.toContain(person.id);
+});
