@@ -129,8 +129,9 @@ test('a driver renews, and the operator cannot verify a version unseen', async (
 }) => {
   const driver = await town.driver({ insuranceExpires: '2027-01-12' });
   await town.advance(2 * DAY);
-  const page = await phone(driver, { path: 'standing' });
+  const page = await phone(driver, { path: 'dashboard' });
   await shows(page, 'Your insurance has expired');
+  await press(page, 'My verification');
   await press(page, 'Renew now');
   await type(page, 'Insurance expiry date', '2028-01-12');
   await addPhotoAndContinue(page);

@@ -350,11 +350,11 @@ CREATE INDEX "decisions_operator_id_index" ON "decisions" USING btree ("operator
 CREATE INDEX "providers_silence_check_at_index" ON "providers" USING btree ("silence_check_at");--> statement-breakpoint
 CREATE INDEX "providers_expiry_check_at_index" ON "providers" USING btree ("expiry_check_at");--> statement-breakpoint
 CREATE INDEX "providers_valid_through_user_id_index" ON "providers" USING btree ("valid_through","user_id");--> statement-breakpoint
-CREATE INDEX "providers_licence_no_index" ON "providers" USING btree (upper(translate(normalize("licence_no"::text, nfkc), ' -', '')));--> statement-breakpoint
-CREATE INDEX "providers_certificate_no_index" ON "providers" USING btree (upper(translate(normalize("certificate_no"::text, nfkc), ' -', '')));--> statement-breakpoint
+CREATE INDEX "providers_licence_no_index" ON "providers" USING btree (upper(regexp_replace(normalize("licence_no"::text, nfkd), '[\s\u0300-\u036f-]', '', 'g')));--> statement-breakpoint
+CREATE INDEX "providers_certificate_no_index" ON "providers" USING btree (upper(regexp_replace(normalize("certificate_no"::text, nfkd), '[\s\u0300-\u036f-]', '', 'g')));--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "uploads_unused_since_index" ON "uploads" USING btree ("unused_since");--> statement-breakpoint
-CREATE INDEX "vehicles_plate_index" ON "vehicles" USING btree (upper(translate(normalize("plate"::text, nfkc), ' -', '')));--> statement-breakpoint
+CREATE INDEX "vehicles_plate_index" ON "vehicles" USING btree (upper(regexp_replace(normalize("plate"::text, nfkd), '[\s\u0300-\u036f-]', '', 'g')));--> statement-breakpoint
 CREATE INDEX "waits_late_at_index" ON "waits" USING btree ("late_at");--> statement-breakpoint
 CREATE INDEX "offers_ride_id_index" ON "offers" USING btree ("ride_id");--> statement-breakpoint
 CREATE INDEX "offers_driver_id_index" ON "offers" USING btree ("driver_id");--> statement-breakpoint

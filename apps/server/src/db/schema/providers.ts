@@ -37,9 +37,9 @@ export const uploads = pgTable(
   (table) => [index().on(table.ownerId), index().on(table.unusedSince)],
 );
 
-/** A document number or a plate without its case, spaces or dashes. */
+/** Text without case, spaces, dashes or accents. In some locales `upper` skips accented letters. */
 export const comparable = (typed: SQLWrapper | string | null): SQL =>
-  sql`upper(translate(normalize(${typed}::text, nfkc), ' -', ''))`;
+  sql`upper(regexp_replace(normalize(${typed}::text, nfkd), '[\\s\\u0300-\\u036f-]', '', 'g'))`;
 
 /** The details in force. Once verified, they change only through another review. */
 export const providers = pgTable(

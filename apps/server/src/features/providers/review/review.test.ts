@@ -141,6 +141,7 @@ test('providers are listed by expiry, and found by name or plate', async ({ town
   expect(idsIn(await list({ show: 'expiring' }))).toEqual([lapsed.id, soon.id]);
   expect(idsIn(await list({ cursor: (await list({ limit: 2 })).cursor }))).toEqual([later.id]);
   expect(idsIn(await list({ q: '19kx' }))).toEqual([soon.id]);
+  expect(idsIn(await list({ q: 'zoe 1' }))).toEqual([later.id]);
   expect(idsIn(await list({ q: '%' }))).toEqual([later.id]);
   await expect(list({ cursor: '2027-02-30.x' })).rejects.toMatchObject({ status: 400 });
 });
