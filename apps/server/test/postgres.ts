@@ -9,6 +9,7 @@ import pg from 'pg';
 import { freePort } from '../src/cli/site';
 
 const DEBIAN = '/usr/lib/postgresql';
+const LOCALE = process.platform === 'darwin' ? 'en_US.UTF-8' : 'C.UTF-8';
 const NOBODY = 65_534;
 /** PostgreSQL refuses to run as root. */
 const owner = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : undefined;
@@ -42,7 +43,7 @@ export async function startCluster() {
       await rm(cwd, { recursive: true });
     },
   };
-  await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  await run('initdb', '-U', 'postgres', '-A', 'trust', '--locale', LOCALE, '--no-sync');
   await cluster.start();
   return cluster;
 }

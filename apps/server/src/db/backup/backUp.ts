@@ -10,7 +10,7 @@ import { appliedMigrations } from '../migrations';
 import { FORMAT, type Header } from './format';
 import { tableNames } from './tables';
 
-const ROWS_PER_FETCH = sql.raw('50');
+const CHARACTERS_PER_FETCH = 250_000;
 
 async function* dump(db: Statements): AsyncGenerator<string> {
   const header: Header = { format: FORMAT, migrations: await appliedMigrations(db) };
@@ -26,12 +26,15 @@ async function* dump(db: Statements): AsyncGenerator<string> {
     sql`declare ${cursor} no scroll cursor with hold for ${sql.join(everyTable, sql` union all `)}`,
   );
   try {
-    for (;;) {
+    // Photos come first, a few at a time, and the fetches grow as the rows get smaller.
+    for (let count = 1; ;) {
       const { rows } = await db.execute<{ name: string; json: string }>(
-        sql`fetch ${ROWS_PER_FETCH} from ${cursor}`,
+        sql`fetch ${sql.raw(String(count))} from ${cursor}`,
       );
       if (rows.length === 0) return;
-      yield rows.map(({ name, json }) => `${name}\t${json}\n`).join('');
+      const lines = rows.map(({ name, json }) => `${name}\t${json}\n`).join('');
+      count = Math.ceil(count * Math.min(2, CHARACTERS_PER_FETCH / lines.length));
+      yield lines;
     }
   } finally {
     await db.execute(sql`close ${cursor}`);

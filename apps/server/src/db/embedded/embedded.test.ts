@@ -1,5 +1,9 @@
+import { execFile } from 'node:child_process';
 import fs from 'node:fs';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { sql } from 'drizzle-orm';
 import { afterEach, expect, vi } from 'vitest';
 import { log } from '../../../test/database';
@@ -31,6 +35,35 @@ test('a commit syncs the write-ahead log to the disk', async ({ folder }) => {
   const { rows } = await db.execute(sql`select pg_walfile_name(pg_current_wal_lsn()) as file`);
   expect(synced).toContain(fs.statSync(join(folder, 'pgdata/pg_wal', rows[0].file)).ino);
   await close();
+});
+
+test('a commit that the disk refuses is not acknowledged, and stops the process', async ({
+  folder,
+}) => {
+  const script = `
+    import fs from 'node:fs';
+    import { openFolder } from '${new URL('folder.ts', import.meta.url)}';
+    const { db } = await openFolder(process.argv[1], { fatal: console.error });
+    fs.fsyncSync = () => { throw new Error('No space left on device'); };
+    console.log(await db.execute('create table lost ()'));`;
+  const args = ['--import', 'tsx', '--input-type', 'module', '--eval', script, folder];
+
+  await expect(promisify(execFile)(process.execPath, args)).rejects.toMatchObject({
+    code: 1,
+    stdout: '',
+    stderr: expect.stringContaining('The embedded database has stopped'),
+  });
+});
+
+test('replies are not kept in memory', async ({ db }) => {
+  setFlagsFromString('--expose-gc');
+  const collectGarbage = runInNewContext('gc');
+  const megabytesHeld = () => (collectGarbage(), process.memoryUsage().heapUsed / 1e6);
+  const before = megabytesHeld();
+
+  for (let count = 0; count < 1000; count++) await db.execute(sql`select repeat('x', 100000)`);
+
+  expect(megabytesHeld() - before).toBeLessThan(30);
 });
 
 test('one of many contenders gets a folder, however long its path', async ({ folder }) => {

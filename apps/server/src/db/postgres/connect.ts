@@ -19,10 +19,16 @@ export const connectionTo = (url: string): ClientConfig => ({
 
 export async function openPostgres(url: string): Promise<Database> {
   const database = pooledDatabase({ ...connectionTo(url), max: POOL_SIZE, idleTimeoutMillis: 0 });
-  await database
-    .onOneConnection(async () => {})
-    .catch(({ message, code }: NodeJS.ErrnoException) => {
-      throw new SetupError(`Cannot connect to PostgreSQL: ${message || code}.`);
+  const { rows } = await database.db
+    .execute<{ folded: string }>("select upper('ñ') as folded")
+    .catch(({ cause }: { cause: NodeJS.ErrnoException }) => {
+      throw new SetupError(`Cannot connect to PostgreSQL: ${cause.message || cause.code}.`);
     });
-  return database;
+  if (rows[0]?.folded === 'Ñ') return database;
+
+  // Names and plates are compared without their case, which the plain C locale knows only for ASCII.
+  await database.close();
+  throw new SetupError(
+    'The database needs a UTF-8 locale: createdb -T template0 --locale C.UTF-8 -E UTF8 NAME',
+  );
 }
