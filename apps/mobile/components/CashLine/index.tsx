@@ -12,7 +12,7 @@ import { useFormats } from '@/hooks/useFormats';
 import { cashDueOf } from '@/utils/trips';
 
 /** What a trip costs and, once it is completed, whether that was paid. Both sides see the same. */
-export function CashLine({ trip }: { trip: Trip }): ReactNode {
+export function CashLine({ trip, large }: { trip: Trip; large?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { money } = useFormats();
   const completed = trip.status === 'completed';
@@ -21,8 +21,8 @@ export function CashLine({ trip }: { trip: Trip }): ReactNode {
   const due = cashDueOf(trip);
   return (
     <Row wrap>
-      <Icon name="cash-outline" size={18} />
-      <Text size="small" weight="semibold">
+      <Icon name="cash-outline" size={large ? 28 : 18} />
+      <Text size={large ? 'display' : 'small'} weight="semibold">
         {due !== null
           ? t('trips.cash.due', { amount: money(due) })
           : trip.kind === 'ride' && t('trips.cash.estimate', { amount: money(trip.fareEstimate) })}

@@ -27,7 +27,8 @@ export function MapWithSheet({ map, footer, share = 0.64, children }: PropsWithC
   const [lowered, setLowered] = useState(false);
 
   const greatest = (stage?.height ?? 0) * share;
-  const raisedHeight = Math.ceil(Math.min(greatest, (content?.height ?? greatest / 2) + HANDLE_HEIGHT));
+  const wanted = (content?.height ?? greatest / 2) + HANDLE_HEIGHT;
+  const raisedHeight = Math.ceil(Math.min(greatest, wanted));
   const loweredHeight = Math.min(LOWERED_HEIGHT, raisedHeight / 2);
 
   return (
@@ -59,7 +60,7 @@ export function MapWithSheet({ map, footer, share = 0.64, children }: PropsWithC
         )}
       </View>
       {footer ? (
-        <Column gap={8} style={styles.footer}>
+        <Column gap={8} style={[styles.footer, wanted > greatest && styles.ruled]}>
           {footer}
         </Column>
       ) : null}
@@ -70,5 +71,6 @@ export function MapWithSheet({ map, footer, share = 0.64, children }: PropsWithC
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
   content: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
-  footer: { padding: GUTTER, paddingTop: 8, backgroundColor: colours.paper },
+  ruled: { borderTopColor: colours.divider },
+  footer: { borderTopWidth: 1, borderTopColor: colours.paper, padding: GUTTER, paddingTop: 8, backgroundColor: colours.paper },
 });

@@ -1,44 +1,24 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Rule } from '@/components/Layout';
 import { Heading } from '@/components/Text';
-import { useListPickupsQuery } from '@/store/pickups';
-import { useListRecentPlacesQuery } from '@/store/places';
-import { PICKUP_ICONS } from '@/utils/places';
+import { useKnownPlaces } from '@/hooks/useKnownPlaces';
 import { PlaceRow } from './PlaceRow';
 import type { Picking } from './shared';
 
+const GROUPS = ['saved', 'recent'] as const;
+
 export function KnownPlaces(picking: Picking): ReactNode {
   const { t } = useTranslation();
-  const saved = useListPickupsQuery().data?.items ?? [];
-  const recent = useListRecentPlacesQuery().data?.items ?? [];
-  const savedAddresses = new Set(saved.map(({ place }) => place.address));
+  const known = useKnownPlaces();
 
-  return (
-    <>
-      <Group title={t('places.saved')}>
-        {saved.map(({ id, kind, label, place, note }) => (
-          <PlaceRow key={id} {...picking} icon={PICKUP_ICONS[kind]} place={place} savedAs={label} note={note ?? undefined} />
-        ))}
-      </Group>
-      <Group title={t('places.recent')}>
-        {recent
-          .filter(({ address }) => !savedAddresses.has(address))
-          .map((place, index) => <PlaceRow key={index} {...picking} icon="time-outline" place={place} />)}
-      </Group>
-    </>
-  );
-}
-
-function Group({ title, children }: { title: string; children: ReactNode[] }): ReactNode {
-  if (!children.length) return null;
-  return (
-    <>
+  return GROUPS.filter((group) => known[group].length).map((group) => (
+    <Fragment key={group}>
       <Rule />
       <Heading size="small" tone="muted" style={{ marginTop: 8 }}>
-        {title}
+        {t(`places.${group}`)}
       </Heading>
-      {children}
-    </>
-  );
+      {known[group].map((suggestion, index) => <PlaceRow key={index} {...picking} {...suggestion} />)}
+    </Fragment>
+  ));
 }

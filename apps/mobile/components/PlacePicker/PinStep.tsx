@@ -13,6 +13,7 @@ import { useRegion } from '@/hooks/useAccount';
 import { usePlaceAt } from '@/hooks/usePlaceAt';
 import { nameOf, placeAt, whereaboutsOf } from '@/utils/places';
 import type { Picking, PinStart, Purpose } from './shared';
+import { useSettled } from './useSettled';
 
 /** A school's far gate is still that school. Further than this, it is somewhere else. */
 const SAME_ADDRESS_KM = 0.3;
@@ -33,7 +34,8 @@ export function PinStep({ start, purpose, onPick }: PinStepProps): ReactNode {
 
   const movedKm = straightKm(start.point, point);
   const kept = movedKm <= SAME_ADDRESS_KM ? start.keeps : undefined;
-  const nearest = usePlaceAt(kept ? null : point);
+  const isAtRest = useSettled(point) === point;
+  const nearest = usePlaceAt(isAtRest && !kept ? point : null);
   const place = kept ? placeAt(point, kept) : nearest;
   const isOutside = !isWithin(point, bounds);
   const { roughMetres } = start;

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { z } from 'zod';
-import { Badge } from '@/components/Badge';
-import { Icon } from '@/components/Icon';
+import { CertifiedBadge } from '@/components/CertifiedBadge';
 import { Column, Row } from '@/components/Layout';
 import { Portrait } from '@/components/Portrait';
+import { RatingSummary } from '@/components/Stars';
 import { Text } from '@/components/Text';
 import { colours } from '@/constants/theme';
 
@@ -32,17 +32,9 @@ export function ProviderCard({ provider }: { provider: Provider | null }): React
           {t('tracking.car', vehicle)}
         </Text>
         <Row wrap>
-          {ratingCount > 0 && (
-            <Row gap={4} accessible role="img" aria-label={t('tracking.rated', { average: ratingAvg, count: ratingCount })}>
-              <Icon name="star" size={14} colour={colours.warning} />
-              <Text size="small" weight="medium">
-                {t('tracking.rating', { average: ratingAvg, total: ratingCount })}
-              </Text>
-            </Row>
-          )}
-          {certifiedUntil && <Badge signal="accent" icon="shield-checkmark-outline" label={t('tracking.certified')} />}
-        </Row>
-      </Column>
+<RatingSummary ratingAvg={ratingAvg} ratingCount={ratingCount} />
+{certifiedUntil && <CertifiedBadge />}
+</Row></Column>
     </Row>
   );
 }

@@ -27,7 +27,7 @@ interface TownMapProps extends Features, Pick<ViewProps, 'style'> {
   /** The points to keep in view. By default, everything that is drawn. */
   fit?: Point[];
   onPress?: (point: Point) => void;
-  /** Makes it a close-up for aiming a pin, which reports its middle whenever it comes to rest. */
+  /** Makes it a close-up for aiming a pin, which reports its middle as it moves. */
   onAim?: (point: Point) => void;
 }
 
@@ -68,7 +68,7 @@ export function TownMap({
     if (event.type === 'panned') setFollowing(false);
     if (event.type === 'failed') setFailure({ online });
     if (event.type === 'pressed') onPress?.(event.point);
-    if (event.type === 'settled') onAim?.(event.point);
+    if (event.type === 'moved') onAim?.(event.point);
   }
 
   return (

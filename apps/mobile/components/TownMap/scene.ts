@@ -39,7 +39,7 @@ export interface Scene extends Features {
 
 export type MapEvent =
   | { type: 'panned' | 'failed' }
-  | { type: 'settled' | 'pressed'; point: Point };
+  | { type: 'moved' | 'pressed'; point: Point };
 
 export interface SurfaceProps {
   scene: Scene;

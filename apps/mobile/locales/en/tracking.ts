@@ -3,10 +3,6 @@ export const tracking = {
   loadingTitle: 'Your booking',
   map: 'Map of the car and your pickup',
   car: '{{colour}} {{make}} {{model}}',
-  certified: 'Certified',
-  rating: '{{average, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} ({{total}})',
-  rated_one: '{{average, number(maximumFractionDigits: 1)}} out of 5, from 1 rating',
-  rated_other: '{{average, number(maximumFractionDigits: 1)}} out of 5, from {{count}} ratings',
   headline: {
     requested: 'Waiting for your instructor to accept',
     confirmed: 'Your lesson is booked',

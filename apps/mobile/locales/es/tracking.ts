@@ -5,10 +5,6 @@ export const tracking: typeof en.tracking = {
   loadingTitle: 'Tu reserva',
   map: 'Mapa del coche y de tu recogida',
   car: '{{make}} {{model}}, {{colour}}',
-  certified: 'Certificado',
-  rating: '{{average, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} ({{total}})',
-  rated_one: '{{average, number(maximumFractionDigits: 1)}} de 5, con 1 valoración',
-  rated_other: '{{average, number(maximumFractionDigits: 1)}} de 5, con {{count}} valoraciones',
   headline: {
     requested: 'Esperando a que tu instructor acepte',
     confirmed: 'Tu clase está reservada',

@@ -33,8 +33,9 @@ export function openMap(container: HTMLElement, { scene, onEvent }: SurfaceProps
   map.keyboard.disableRotation();
 
   map.on('movestart', ({ originalEvent }) => originalEvent && onEvent({ type: 'panned' }));
+  // A single click of the wheel starts its move with no original event.
   map.on('wheel', () => onEvent({ type: 'panned' }));
-  map.on('moveend', () => onEvent({ type: 'settled', point: pointAt(map.getCenter()) }));
+  map.on('move', () => onEvent({ type: 'moved', point: pointAt(map.getCenter()) }));
   map.on('click', ({ lngLat }) => onEvent({ type: 'pressed', point: pointAt(lngLat) }));
   map.on('error', ({ error }) => console.warn(error.message));
   return map;

@@ -63,7 +63,8 @@ const names = (id: string, selection: Selection, colour: string, layout: SymbolL
 });
 
 const ALONG = { 'symbol-placement': 'line', 'text-size': byZoom([10, 11, 14]) } as const;
-const SPACED = { 'text-padding': 14 };
+/** Below its point, where a pin will not cover it. */
+const BELOW = { 'text-padding': 14, 'text-anchor': 'top', 'text-radial-offset': 0.3 } as const;
 
 const GROUND: Layer[] = [
   { id: 'ground', type: 'background', paint: { 'background-color': palette.ground } },
@@ -100,13 +101,13 @@ const SHAPES: Layer[] = [
 /** Where names collide, the later layer wins. */
 const NAMES: Layer[] = [
   names('river-names', from('waterways'), palette.waterName, ALONG),
-  { ...names('shop-names', from('labels', 'place'), palette.streetName, SPACED), minzoom: 16 },
+  { ...names('shop-names', from('labels', 'place'), palette.streetName, BELOW), minzoom: 16 },
   { ...names('street-names', from('streets', 'minor'), palette.streetName, ALONG), minzoom: 13.5 },
   { ...names('road-names', from('streets', 'secondary', 'primary', 'motorway'), palette.streetName, ALONG), minzoom: 12 },
-  names('park-names', from('labels', 'park'), palette.parkName, SPACED),
-  names('landmarks', from('labels', 'station', 'hospital', 'test_centre', 'school'), palette.placeName, SPACED),
+  names('park-names', from('labels', 'park'), palette.parkName, BELOW),
+  names('landmarks', from('labels', 'station', 'hospital', 'test_centre', 'school'), palette.placeName, BELOW),
   {
-    ...names('districts', from('labels', 'district'), palette.streetName, { ...SPACED, 'text-transform': 'uppercase', 'text-letter-spacing': 0.12 }),
+    ...names('districts', from('labels', 'district'), palette.streetName, { ...BELOW, 'text-transform': 'uppercase', 'text-letter-spacing': 0.12 }),
     maxzoom: 15,
   },
   { ...names('towns', from('labels', 'town'), palette.placeName, { 'text-size': 15 }), maxzoom: 13 },

@@ -35,6 +35,7 @@ export function SystemMap({ scene, onEvent, provider }: SurfaceProps & { provide
   const [ready, setReady] = useState(false);
   const isGoogle = provider === 'google';
   const panned = (): void => onEvent({ type: 'panned' });
+  const moved = (middle: Region): void => onEvent({ type: 'moved', point: pointAt(middle) });
 
   useEffect(() => {
     if (!ready || !following) return;
@@ -66,9 +67,10 @@ export function SystemMap({ scene, onEvent, provider }: SurfaceProps & { provide
       onMapReady={() => setReady(true)}
       onPanDrag={panned}
       onDoublePress={panned}
+      onRegionChange={moved}
       onRegionChangeComplete={(middle, { isGesture }) => {
         if (isGesture) panned();
-        onEvent({ type: 'settled', point: pointAt(middle) });
+        moved(middle);
       }}
       onPress={({ nativeEvent }) => onEvent({ type: 'pressed', point: pointAt(nativeEvent.coordinate) })}
     >

@@ -12,6 +12,7 @@ import { CashAndNote, CustomVehicleSheet } from './extras';
 import { FareChoice } from './FareChoice';
 import { PickupAdvice, STOPS, Stops, type Stop } from './Stops';
 import { useRideDraft, type Choices } from './useRideDraft';
+import { UsualDestinations } from './UsualDestinations';
 
 export function RideForm({ start }: { start?: Choices }): ReactNode {
   const { t } = useTranslation();
@@ -56,6 +57,7 @@ export function RideForm({ start }: { start?: Choices }): ReactNode {
       >
         <Stops draft={draft} onChoose={setChoosing} />
         <PickupAdvice draft={draft} onMovePin={() => setChoosing('pin')} />
+{pickup && !destination && <UsualDestinations draft={draft} />}
         {pickup && destination && (
           <Loaded query={fares} rows={4} rowHeight={52}>
             {({ items }) => <FareChoice fares={items} draft={draft} onCustom={() => setChoosing('type')} />}

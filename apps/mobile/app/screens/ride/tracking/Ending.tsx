@@ -15,6 +15,7 @@ import { StatusBadge } from '@/components/StatusBadge';
 import { Heading, Text } from '@/components/Text';
 import { colours, radii } from '@/constants/theme';
 import { useGoBack } from '@/hooks/useGoBack';
+import { TripOutcome } from '../../bookings/TripOutcome';
 import { CarPicture } from '../CarPicture';
 import { orderOf, useRequestRide, type RideOrder } from '../useRequestRide';
 import { DetailsButton } from './DetailsButton';
@@ -53,10 +54,11 @@ export function Ending({ trip }: { trip: Trip }): ReactNode {
           </Text>
         )}
       </Column>
+<TripOutcome trip={trip} />
       {status === 'completed' && (
         <>
           <Card highlighted style={styles.cash}>
-            <CashLine trip={trip} />
+            <CashLine large trip={trip} />
           </Card>
           {trip.provider && (
             <Card>
@@ -101,5 +103,5 @@ const styles = StyleSheet.create({
     backgroundColor: colours.fill,
   },
   arrived: { backgroundColor: colours.accentTint },
-  cash: { alignItems: 'center' },
+  cash: { alignItems: 'center', paddingVertical: 20 },
 });
