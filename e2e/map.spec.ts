@@ -4,7 +4,10 @@ import { tap } from './support/gestures';
 import { rideAfter } from './support/jobs';
 import { button, carSlant, dragMap, sees } from './support/riding';
 
-test('the map follows the car until it is moved, and does without WebGL', async ({ town, phone }) => {
+test('the map follows the car until it is moved, and does without WebGL', async ({
+  town,
+  phone,
+}) => {
   const { rider, driver, ride } = await rideAfter(town, ['arriving']);
   await driver.ping(town.place(0.5, 0));
   const page = await phone(rider, { path: `tracking/${ride.id}` });
@@ -20,7 +23,9 @@ test('the map follows the car until it is moved, and does without WebGL', async 
   await expect(car).toBeInViewport({ ratio: 1 });
   await expect(button(page, 'Recentre the map')).toBeHidden();
   const pin = await page.getByTestId('pickup-pin').boundingBox();
-  const sheet = await page.getByRole('heading', { name: 'Your driver is on the way' }).boundingBox();
+  const sheet = await page
+    .getByRole('heading', { name: 'Your driver is on the way' })
+    .boundingBox();
   expect(pin.y + pin.height).toBeLessThan(sheet.y - 24);
 
   await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
@@ -30,7 +35,10 @@ test('the map follows the car until it is moved, and does without WebGL', async 
   await sees(page, driver.vehicle.plate);
 });
 
-test("the page for Android's web view draws what it is sent, with no sign-in", async ({ town, phone }) => {
+test("the page for Android's web view draws what it is sent, with no sign-in", async ({
+  town,
+  phone,
+}) => {
   const page = await phone();
   const told = [];
   await page.exposeFunction('tellHost', (message) => told.push(JSON.parse(message).type));
@@ -49,7 +57,10 @@ test("the page for Android's web view draws what it is sent, with no sign-in", a
     covered: 0,
     margin: 20,
   };
-  await page.evaluate((data) => document.dispatchEvent(new MessageEvent('message', { data })), JSON.stringify(scene));
+  await page.evaluate(
+    (data) => document.dispatchEvent(new MessageEvent('message', { data })),
+    JSON.stringify(scene),
+  );
   await tile;
   await expect.poll(() => carSlant(page)).toBeCloseTo(-0.5, 1);
 

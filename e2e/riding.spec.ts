@@ -4,7 +4,10 @@ import { tap } from './support/gestures';
 import { rideAfter } from './support/jobs';
 import { button, searchFor, sees } from './support/riding';
 
-test('a custom ride keeps what was typed over a reload, and can be cancelled', async ({ town, phone }) => {
+test('a custom ride keeps what was typed over a reload, and can be cancelled', async ({
+  town,
+  phone,
+}) => {
   const rider = await town.customer();
   const here = town.place(1, 1);
   const page = await phone(rider, { path: 'ride', at: here });
@@ -24,7 +27,12 @@ test('a custom ride keeps what was typed over a reload, and can be cancelled', a
   await tap(page, 'Request this vehicle');
   await sees(page, 'Finding you a driver');
   expect((await rider.api.listTrips()).items).toMatchObject([
-    { pickup: { lat: here.lat, lon: here.lon }, customType: 'pet_friendly', customRequest: 'One calm greyhound', note: 'By the postbox' },
+    {
+      pickup: { lat: here.lat, lon: here.lon },
+      customType: 'pet_friendly',
+      customRequest: 'One calm greyhound',
+      note: 'By the postbox',
+    },
   ]);
 
   await page.goto(`${town.url}/app/`);
@@ -34,7 +42,10 @@ test('a custom ride keeps what was typed over a reload, and can be cancelled', a
   await sees(page, 'This ride was cancelled');
 });
 
-test('a ride comes through a lost signal, a driver who cancels and a locked code', async ({ town, phone }) => {
+test('a ride comes through a lost signal, a driver who cancels and a locked code', async ({
+  town,
+  phone,
+}) => {
   const rider = await town.customer();
   await rider.api.changePreferences({ body: { pickupCode: true } });
   const { driver: first, ride } = await rideAfter(town, ['arriving'], { rider });
@@ -84,6 +95,8 @@ test('a ride comes through a lost signal, a driver who cancels and a locked code
     await sees(page, '£8.50 cash');
     await page.getByRole('radio', { name: '4 stars' }).click();
     await tap(page, /^Send/);
-    await expect.poll(() => rider.api.getTrip({ params: ride })).toMatchObject({ rating: { stars: 4 } });
+    await expect
+      .poll(() => rider.api.getTrip({ params: ride }))
+      .toMatchObject({ rating: { stars: 4 } });
   });
 });

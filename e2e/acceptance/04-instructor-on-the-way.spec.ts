@@ -4,9 +4,16 @@ import { expect, test } from '../support/fixtures';
 import { swipe, tap } from '../support/gestures';
 import { carSlant, sees } from '../support/riding';
 
-test("4. Once the instructor is en route, the learner's map shows the car move within 10 seconds", async ({ town, phone }) => {
+test("4. Once the instructor is en route, the learner's map shows the car move within 10 seconds", async ({
+  town,
+  phone,
+}) => {
   const pickup = town.place(0, 0);
-  const { instructor, learner, params: lesson } = await confirmedLesson(town, { start: '2027-01-11T10:00:00Z', durationMin: 90, pickup });
+  const {
+    instructor,
+    learner,
+    params: lesson,
+  } = await confirmedLesson(town, { start: '2027-01-11T10:00:00Z', durationMin: 90, pickup });
   await town.advance(4 * HOUR);
 
   const learners = await phone(learner, { at: pickup });
@@ -25,11 +32,14 @@ test("4. Once the instructor is en route, the learner's map shows the car move w
 
   const { lat, lon } = town.place(0.4, 0.15);
   await instructors.context().setGeolocation({ latitude: lat, longitude: lon, accuracy: 10 });
-  await expect.poll(() => carSlant(learners), { timeout: 10_000, intervals: [200] }).toBeGreaterThan(0.05);
+  await expect
+    .poll(() => carSlant(learners), { timeout: 10_000, intervals: [200] })
+    .toBeGreaterThan(0.05);
   await expect.poll(() => carSlant(learners)).toBeCloseTo(0.15 / 0.4, 1);
 
   await test.step('the learner chooses to be seen until pickup', async () => {
-    const seen = async () => (await instructor.api.getCustomerLocation({ params: lesson })).position;
+    const seen = async () =>
+      (await instructor.api.getCustomerLocation({ params: lesson })).position;
     const seeMe = learners.getByRole('switch', { name: 'Let my instructor see me until pickup' });
     await expect(seeMe).not.toBeChecked();
     expect(await seen()).toBeNull();

@@ -3,7 +3,10 @@ import { expect, test } from '../support/fixtures';
 import { tap } from '../support/gestures';
 import { button, searchFor, sees } from '../support/riding';
 
-test('5. With no driver online, the search ends after 3 minutes and the rider is told', async ({ town, phone }) => {
+test('5. With no driver online, the search ends after 3 minutes and the rider is told', async ({
+  town,
+  phone,
+}) => {
   const rider = await town.customer();
   const rides = async (when) => (await rider.api.listTrips({ query: { when } })).items;
   const page = await phone(rider, { at: town.place(0, 0) });
@@ -11,7 +14,12 @@ test('5. With no driver online, the search ends after 3 minutes and the rider is
   await tap(page, /^Get a ride/);
   await tap(page, 'Choose a destination');
   await searchFor(page, 'driving tset', 'Driving Test Centre');
-  await expect(page.getByRole('radio')).toHaveText([/^Economy.*£/, /^Comfort.*£/, /^Van.*£/, /^Custom vehicle.*£/]);
+  await expect(page.getByRole('radio')).toHaveText([
+    /^Economy.*£/,
+    /^Comfort.*£/,
+    /^Van.*£/,
+    /^Custom vehicle.*£/,
+  ]);
   await page.getByRole('radio', { name: 'Van' }).click();
   await button(page, 'Request Van').evaluate((request) => [request.click(), request.click()]);
   await sees(page, 'Finding you a driver');
@@ -26,7 +34,9 @@ test('5. With no driver online, the search ends after 3 minutes and the rider is
 
   await tap(page, 'Try again');
   await sees(page, 'Finding you a driver');
-  expect(await rides('upcoming')).toMatchObject([{ carClass: 'van', destination: { label: 'Driving Test Centre' } }]);
+  expect(await rides('upcoming')).toMatchObject([
+    { carClass: 'van', destination: { label: 'Driving Test Centre' } },
+  ]);
 
   await town.advance(180 * SECOND);
   await tap(page, 'Change the ride');

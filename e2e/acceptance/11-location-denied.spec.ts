@@ -2,7 +2,10 @@ import { expect, test } from '../support/fixtures';
 import { tap } from '../support/gestures';
 import { button, searchFor, sees } from '../support/riding';
 
-test('11. With location denied, a rider sets the pickup by hand and a driver stays Offline', async ({ town, phone }) => {
+test('11. With location denied, a rider sets the pickup by hand and a driver stays Offline', async ({
+  town,
+  phone,
+}) => {
   const riders = await phone(await town.customer(), { path: 'ride' });
   await sees(riders, 'Location is not allowed');
   await tap(riders, 'Destination: Where to?');

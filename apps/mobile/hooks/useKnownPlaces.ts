@@ -27,6 +27,8 @@ export function useKnownPlaces(): Record<'saved' | 'recent', Suggestion[]> {
       note: note ?? undefined,
       row: { icon: PICKUP_ICONS[kind], title: label, detail: inFull(place) },
     })),
-    recent: recent.filter((place) => !savedNames.has(inFull(place))).map((place) => suggest(place, 'time-outline')),
+    recent: recent
+      .filter((place) => !savedNames.has(inFull(place)))
+      .map((place) => suggest(place, 'time-outline')),
   };
 }

@@ -15,5 +15,8 @@ export function usePlaceAt(point: Point | null): Place | undefined {
     { refetchOnMountOrArgChange: false },
   );
   const looking = inTown && !nearest && !isError;
-  return useMemo(() => (point && !looking ? placeAt(point, nearest) : undefined), [point, looking, nearest]);
+  return useMemo(
+    () => (point && !looking ? placeAt(point, nearest) : undefined),
+    [point, looking, nearest],
+  );
 }

@@ -35,7 +35,9 @@ export const build = Constants.expoConfig.extra;
 export const CENTRE = { lat: 51.58, lon: -3 };
 
 export function layOut(testID) {
-  fireEvent(screen.getByTestId(testID), 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
+  fireEvent(screen.getByTestId(testID), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 700 } },
+  });
 }
 
 beforeEach(() => {

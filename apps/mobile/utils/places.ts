@@ -16,10 +16,13 @@ export const nameOf = ({ label, address }: Place): string => label || address;
 export function whereaboutsOf(place: Place): string {
   const name = nameOf(place);
   if (place.address === name) return '';
-  return place.address.startsWith(`${name}, `) ? place.address.slice(name.length + 2) : place.address;
+  return place.address.startsWith(`${name}, `)
+    ? place.address.slice(name.length + 2)
+    : place.address;
 }
 
-export const inFull = (place: Place): string => [nameOf(place), whereaboutsOf(place)].filter(Boolean).join(', ');
+export const inFull = (place: Place): string =>
+  [nameOf(place), whereaboutsOf(place)].filter(Boolean).join(', ');
 
 /** Exactly this point, under a known place's name if there is one. */
 export function placeAt({ lat, lon }: Point, named?: Place): Place {

@@ -21,7 +21,12 @@ interface MapWithSheetProps {
 }
 
 /** A full-bleed map under a sheet that fits its content, and can be pulled down out of the way. */
-export function MapWithSheet({ map, footer, share = 0.64, children }: PropsWithChildren<MapWithSheetProps>): ReactNode {
+export function MapWithSheet({
+  map,
+  footer,
+  share = 0.64,
+  children,
+}: PropsWithChildren<MapWithSheetProps>): ReactNode {
   const [stage, measureStage] = useSize();
   const [content, measureContent] = useSize();
   const [lowered, setLowered] = useState(false);
@@ -72,5 +77,11 @@ const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
   content: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
   ruled: { borderTopColor: colours.divider },
-  footer: { borderTopWidth: 1, borderTopColor: colours.paper, padding: GUTTER, paddingTop: 8, backgroundColor: colours.paper },
+  footer: {
+    borderTopWidth: 1,
+    borderTopColor: colours.paper,
+    padding: GUTTER,
+    paddingTop: 8,
+    backgroundColor: colours.paper,
+  },
 });

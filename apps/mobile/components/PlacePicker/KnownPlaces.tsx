@@ -18,7 +18,9 @@ export function KnownPlaces(picking: Picking): ReactNode {
       <Heading size="small" tone="muted" style={{ marginTop: 8 }}>
         {t(`places.${group}`)}
       </Heading>
-      {known[group].map((suggestion, index) => <PlaceRow key={index} {...picking} {...suggestion} />)}
+      {known[group].map((suggestion, index) => (
+        <PlaceRow key={index} {...picking} {...suggestion} />
+      ))}
     </Fragment>
   ));
 }

@@ -30,7 +30,8 @@ export function PinStep({ start, purpose, onPick }: PinStepProps): ReactNode {
   const { t } = useTranslation();
   const { bounds, name: region } = useRegion();
   const [point, setPoint] = useState(start.point);
-  const aim = (at: Point): void => setPoint(straightKm(start.point, at) < UNMOVED_KM ? start.point : at);
+  const aim = (at: Point): void =>
+    setPoint(straightKm(start.point, at) < UNMOVED_KM ? start.point : at);
 
   const movedKm = straightKm(start.point, point);
   const kept = movedKm <= SAME_ADDRESS_KM ? start.keeps : undefined;
@@ -41,11 +42,15 @@ export function PinStep({ start, purpose, onPick }: PinStepProps): ReactNode {
   const { roughMetres } = start;
 
   function advice(): ReactNode {
-    if (isOutside) return <Callout signal="warning" message={t(`places.outside.${purpose}`, { region })} />;
-    if (roughMetres && !movedKm) return <Callout signal="warning" message={t('places.rough', { metres: roughMetres })} />;
+    if (isOutside)
+      return <Callout signal="warning" message={t(`places.outside.${purpose}`, { region })} />;
+    if (roughMetres && !movedKm)
+      return <Callout signal="warning" message={t('places.rough', { metres: roughMetres })} />;
     return (
       <Text centred size="small" weight="medium" style={styles.hint}>
-        {kept && movedKm ? t('places.pinMoved', { metres: Math.round(movedKm * 1000) }) : t('places.moveMap')}
+        {kept && movedKm
+          ? t('places.pinMoved', { metres: Math.round(movedKm * 1000) })
+          : t('places.moveMap')}
       </Text>
     );
   }

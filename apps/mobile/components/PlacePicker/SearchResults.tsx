@@ -9,7 +9,11 @@ import { PlaceRow } from './PlaceRow';
 import type { Picking } from './shared';
 import { useSettled } from './useSettled';
 
-export function SearchResults({ search, near, ...picking }: Picking & { search: string; near: Point }): ReactNode {
+export function SearchResults({
+  search,
+  near,
+  ...picking
+}: Picking & { search: string; near: Point }): ReactNode {
   const { t } = useTranslation();
   // The position is taken once, so that a new fix cannot reorder the list under a finger.
   const [{ lat, lon }] = useState(near);
@@ -20,7 +24,9 @@ export function SearchResults({ search, near, ...picking }: Picking & { search: 
     <Loaded query={{ currentData: error ? undefined : data, error, refetch }} rowHeight={48}>
       {({ items }) =>
         items.length ? (
-          items.map((place, rank) => <PlaceRow key={rank} {...picking} {...suggest(place, 'location-outline')} />)
+          items.map((place, rank) => (
+            <PlaceRow key={rank} {...picking} {...suggest(place, 'location-outline')} />
+          ))
         ) : (
           <Empty icon="search-outline" message={t('places.noMatch')} />
         )

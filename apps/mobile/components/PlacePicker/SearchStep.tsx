@@ -24,7 +24,13 @@ interface SearchStepProps extends Picking {
   onType: (typed: string) => void;
 }
 
-export function SearchStep({ purpose, value, typed, onType, ...picking }: SearchStepProps): ReactNode {
+export function SearchStep({
+  purpose,
+  value,
+  typed,
+  onType,
+  ...picking
+}: SearchStepProps): ReactNode {
   const { t } = useTranslation();
   const { centre } = useRegion();
   const { position, isOutOfTown } = useMyPlace();
@@ -32,7 +38,11 @@ export function SearchStep({ purpose, value, typed, onType, ...picking }: Search
   const search = typed.trim();
 
   const onTheMap = (
-    <ListRow icon="map-outline" title={t('places.chooseOnMap')} onPress={() => picking.onPin({ point: value ?? near })} />
+    <ListRow
+      icon="map-outline"
+      title={t('places.chooseOnMap')}
+      onPress={() => picking.onPin({ point: value ?? near })}
+    />
   );
 
   return (
@@ -48,7 +58,11 @@ export function SearchStep({ purpose, value, typed, onType, ...picking }: Search
           autoCorrect={false}
           autoComplete="off"
           enterKeyHint="search"
-          accessory={typed ? <GlyphButton icon="close" label={t('places.clear')} onPress={() => onType('')} /> : null}
+          accessory={
+            typed ? (
+              <GlyphButton icon="close" label={t('places.clear')} onPress={() => onType('')} />
+            ) : null
+          }
         />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>

@@ -24,7 +24,14 @@ export function PlacePicker(props: PlacePickerProps): ReactNode {
   return props.open ? <OpenPicker {...props} /> : null;
 }
 
-function OpenPicker({ onClose, title, purpose = 'pickup', value, startPin, onPick }: PlacePickerProps): ReactNode {
+function OpenPicker({
+  onClose,
+  title,
+  purpose = 'pickup',
+  value,
+  startPin,
+  onPick,
+}: PlacePickerProps): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [pin, setPin] = useState(startPin);
@@ -44,11 +51,21 @@ function OpenPicker({ onClose, title, purpose = 'pickup', value, startPin, onPic
   return (
     <Modal aria-label={title} statusBarTranslucent navigationBarTranslucent onRequestClose={goBack}>
       <TabAccessories value={null}>
-        <Screen bleed title={title} left={<GlyphButton icon="arrow-back" label={t('common.back')} onPress={goBack} />}>
+        <Screen
+          bleed
+          title={title}
+          left={<GlyphButton icon="arrow-back" label={t('common.back')} onPress={goBack} />}
+        >
           {pin ? (
             <PinStep start={pin} purpose={purpose} onPick={picking.onPick} />
           ) : (
-            <SearchStep {...picking} purpose={purpose} value={value} typed={typed} onType={setTyped} />
+            <SearchStep
+              {...picking}
+              purpose={purpose}
+              value={value}
+              typed={typed}
+              onType={setTyped}
+            />
           )}
         </Screen>
       </TabAccessories>

@@ -32,9 +32,10 @@ export function ProviderCard({ provider }: { provider: Provider | null }): React
           {t('tracking.car', vehicle)}
         </Text>
         <Row wrap>
-<RatingSummary ratingAvg={ratingAvg} ratingCount={ratingCount} />
-{certifiedUntil && <CertifiedBadge />}
-</Row></Column>
+          <RatingSummary ratingAvg={ratingAvg} ratingCount={ratingCount} />
+          {certifiedUntil && <CertifiedBadge />}
+        </Row>
+      </Column>
     </Row>
   );
 }

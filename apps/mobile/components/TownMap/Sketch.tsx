@@ -59,6 +59,12 @@ export function Sketch({ scene, size }: { scene: Scene; size: Size }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  spot: { position: 'absolute', width: SPOT, height: SPOT, alignItems: 'center', justifyContent: 'center' },
+  spot: {
+    position: 'absolute',
+    width: SPOT,
+    height: SPOT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   apology: { position: 'absolute', left: GUTTER, right: GUTTER },
 });

@@ -42,7 +42,10 @@ test('the marker reaches each new fix although the native animation does nothing
   await openMap();
   driveTo(at(1.9, 0));
   expect(commands.animateMarkerToCoordinate).toHaveBeenCalledWith(coordinateOf(at(1.9, 0)), GLIDE);
-  expect(carMarker().props).toMatchObject({ coordinate: coordinateOf(at(2, 0)), tracksViewChanges: false });
+  expect(carMarker().props).toMatchObject({
+    coordinate: coordinateOf(at(2, 0)),
+    tracksViewChanges: false,
+  });
 
   await pass(GLIDE / 2);
   driveTo(at(1.8, 0));
@@ -102,7 +105,8 @@ describe('with no Android maps key', () => {
 
   if (isAndroid) {
     const webView = () => screen.getByTestId('web-view');
-    const pageSays = (message) => fireEvent(webView(), 'message', { nativeEvent: { data: JSON.stringify(message) } });
+    const pageSays = (message) =>
+      fireEvent(webView(), 'message', { nativeEvent: { data: JSON.stringify(message) } });
     const sent = () => JSON.parse(commands.postMessage.mock.lastCall[0]);
 
     test('the hosted page is driven by messages', () => {

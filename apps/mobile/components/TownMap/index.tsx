@@ -62,7 +62,17 @@ export function TownMap({
   const points = fit ?? everythingIn(features, car);
   const frame = useFrame(points.length ? points : [region.centre], onAim !== undefined);
   const margin = Math.round(Math.min(MARGIN, Math.max(0, (size?.height ?? 0) - covered) / 3.5));
-  const scene: Scene = { ...features, region, label, online, car, frame, following, covered, margin };
+  const scene: Scene = {
+    ...features,
+    region,
+    label,
+    online,
+    car,
+    frame,
+    following,
+    covered,
+    margin,
+  };
 
   function onEvent(event: MapEvent): void {
     if (event.type === 'panned') setFollowing(false);
@@ -74,7 +84,11 @@ export function TownMap({
   return (
     <View testID="map" style={[styles.map, style]} onLayout={onLayout}>
       {size &&
-        (failure ? <Sketch scene={scene} size={size} /> : <Surface scene={scene} onEvent={onEvent} />)}
+        (failure ? (
+          <Sketch scene={scene} size={size} />
+        ) : (
+          <Surface scene={scene} onEvent={onEvent} />
+        ))}
       {!following && (
         <GlyphButton
           outlined

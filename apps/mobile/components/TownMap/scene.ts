@@ -37,9 +37,7 @@ export interface Scene extends Features {
   margin: number;
 }
 
-export type MapEvent =
-  | { type: 'panned' | 'failed' }
-  | { type: 'moved' | 'pressed'; point: Point };
+export type MapEvent = { type: 'panned' | 'failed' } | { type: 'moved' | 'pressed'; point: Point };
 
 export interface SurfaceProps {
   scene: Scene;

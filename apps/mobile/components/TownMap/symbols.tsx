@@ -25,7 +25,13 @@ const PIN_FACES: Record<MapPin['kind'], ReactNode> = {
 /** Its tip is the middle of its lower edge. Like the map's own names, its text keeps its size. */
 export function PinSymbol(pin: PinLook): ReactNode {
   const words = (
-    <Text weight="bold" tone="inverse" numberOfLines={1} allowFontScaling={false} style={styles.words}>
+    <Text
+      weight="bold"
+      tone="inverse"
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={styles.words}
+    >
       {pin.text}
     </Text>
   );

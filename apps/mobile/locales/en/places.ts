@@ -23,7 +23,8 @@ export const places = {
   usePin: 'Use this spot',
   outside: {
     pickup: 'This is outside {{region}}, the area that we serve.',
-    destination: 'This is outside {{region}}, so we have no address for it. Your driver gets the pin.',
+    destination:
+      'This is outside {{region}}, so we have no address for it. Your driver gets the pin.',
   },
   pickups: {
     title: 'Pickup preferences',

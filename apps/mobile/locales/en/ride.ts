@@ -17,7 +17,11 @@ export const ride = {
   pickup: 'Pickup',
   destination: 'Destination',
   unset: { pickup: 'Where are you?', destination: 'Where to?' },
-  choose: { pickup: 'Choose a pickup', destination: 'Choose a destination', type: 'Choose a vehicle type' },
+  choose: {
+    pickup: 'Choose a pickup',
+    destination: 'Choose a destination',
+    type: 'Choose a vehicle type',
+  },
   carClass: 'Class of car',
   about: {
     economy: 'Everyday cars',
@@ -25,7 +29,8 @@ export const ride = {
     van: 'For groups and luggage',
     custom: 'Wheelchair, pets and more',
   },
-  drive: 'About {{minutes}} min · {{km, number(maximumFractionDigits: 1)}} km · fares are estimates',
+  drive:
+    'About {{minutes}} min · {{km, number(maximumFractionDigits: 1)}} km · fares are estimates',
   cashOnly: 'Cash only',
   vehicleType: 'Vehicle type',
   customRequest: 'What do you need? (optional)',

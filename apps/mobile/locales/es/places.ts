@@ -11,8 +11,10 @@ export const places: typeof en.places = {
   locating: 'Buscándote…',
   noFix: 'No hemos podido ubicarte. Toca para reintentar.',
   accuracy: '{{name}} · precisión de {{metres, number}} m',
-  rough: 'Tu ubicación puede desviarse {{metres, number}} m. Mueve el marcador a donde vas a esperar.',
-  youAreOutside: 'Estás fuera de {{region}}, la zona que cubrimos. Elige una recogida dentro de ella.',
+  rough:
+    'Tu ubicación puede desviarse {{metres, number}} m. Mueve el marcador a donde vas a esperar.',
+  youAreOutside:
+    'Estás fuera de {{region}}, la zona que cubrimos. Elige una recogida dentro de ella.',
   chooseOnMap: 'Elegir en el mapa',
   showOnMap: 'Ver {{name}} en el mapa',
   movePin: 'Mover el marcador',
@@ -25,7 +27,8 @@ export const places: typeof en.places = {
   usePin: 'Usar este punto',
   outside: {
     pickup: 'Esto está fuera de {{region}}, la zona que cubrimos.',
-    destination: 'Esto está fuera de {{region}} y no tenemos su dirección. Tu conductor recibirá el punto.',
+    destination:
+      'Esto está fuera de {{region}} y no tenemos su dirección. Tu conductor recibirá el punto.',
   },
   pickups: {
     title: 'Preferencias de recogida',

@@ -19,7 +19,11 @@ export const ride: typeof en.ride = {
   pickup: 'Recogida',
   destination: 'Destino',
   unset: { pickup: '¿Dónde estás?', destination: '¿Adónde vas?' },
-  choose: { pickup: 'Elegir la recogida', destination: 'Elegir el destino', type: 'Elegir el tipo de vehículo' },
+  choose: {
+    pickup: 'Elegir la recogida',
+    destination: 'Elegir el destino',
+    type: 'Elegir el tipo de vehículo',
+  },
   carClass: 'Categoría del coche',
   about: {
     economy: 'Coches para el día a día',

@@ -16,12 +16,25 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { TownMap } from '@/components/TownMap';
 import { radii } from '@/constants/theme';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
-import { useAddPickupMutation, useRemovePickupMutation, useReplacePickupMutation } from '@/store/pickups';
+import {
+  useAddPickupMutation,
+  useRemovePickupMutation,
+  useReplacePickupMutation,
+} from '@/store/pickups';
 
-export function PickupForm({ title, initial }: { title: string; initial: Partial<SavedPickup> }): ReactNode {
+export function PickupForm({
+  title,
+  initial,
+}: {
+  title: string;
+  initial: Partial<SavedPickup>;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { control, handleSubmit, formState, showFailure } = useValidatedForm(savedPickupForm, { place: undefined, ...initial });
+  const { control, handleSubmit, formState, showFailure } = useValidatedForm(savedPickupForm, {
+    place: undefined,
+    ...initial,
+  });
   const place = useController({ control, name: 'place' }).field;
   const isDefault = useController({ control, name: 'isDefault' }).field;
   const [add] = useAddPickupMutation();
@@ -38,20 +51,46 @@ export function PickupForm({ title, initial }: { title: string; initial: Partial
     if (finished) navigation.dispatch(StackActions.popTo('Pickups'));
   }, [finished, navigation]);
 
-  const save = handleSubmit((body) => (id ? replace({ params: { id }, body }) : add({ body })).unwrap().then(finish, showFailure));
+  const save = handleSubmit((body) =>
+    (id ? replace({ params: { id }, body }) : add({ body })).unwrap().then(finish, showFailure),
+  );
 
   return (
     <Screen
       title={title}
-      right={id ? <GlyphButton icon="trash-outline" label={t('places.pickups.removeNamed', { name })} onPress={() => setAsking('removal')} /> : null}
-      footer={<Button online label={t('common.save')} busy={formState.isSubmitting || finished} onPress={save} />}
+      right={
+        id ? (
+          <GlyphButton
+            icon="trash-outline"
+            label={t('places.pickups.removeNamed', { name })}
+            onPress={() => setAsking('removal')}
+          />
+        ) : null
+      }
+      footer={
+        <Button
+          online
+          label={t('common.save')}
+          busy={formState.isSubmitting || finished}
+          onPress={save}
+        />
+      }
     >
       <TextField control={control} name="label" label={t('places.pickups.name')} />
       <PlaceField control={control} name="place" label={t('places.pickups.address')} />
       {place.value && (
         <View>
-          <TownMap label={t('places.pickups.map')} pins={[{ kind: 'pickup', point: place.value }]} style={styles.map} />
-          <Chip icon="move-outline" label={t('places.movePin')} onPress={() => setAsking('pin')} style={styles.move} />
+          <TownMap
+            label={t('places.pickups.map')}
+            pins={[{ kind: 'pickup', point: place.value }]}
+            style={styles.map}
+          />
+          <Chip
+            icon="move-outline"
+            label={t('places.movePin')}
+            onPress={() => setAsking('pin')}
+            style={styles.move}
+          />
           <PlacePicker
             open={asking === 'pin'}
             onClose={stopAsking}
@@ -61,7 +100,13 @@ export function PickupForm({ title, initial }: { title: string; initial: Partial
           />
         </View>
       )}
-      <TextField multiline control={control} name="note" label={t('places.pickups.note')} placeholder={t('places.pickups.noteExample')} />
+      <TextField
+        multiline
+        control={control}
+        name="note"
+        label={t('places.pickups.note')}
+        placeholder={t('places.pickups.noteExample')}
+      />
       <SwitchRow
         title={t('places.pickups.makeDefault')}
         detail={t('places.pickups.defaultHelp')}

@@ -16,14 +16,24 @@ export function PickupScreen({ route }: StaticScreenProps<{ idOrKind: string }>)
   const saved = pickups?.find(({ id }) => id === route.params.idOrKind);
   const kind = PICKUP_KINDS.find((name) => name === route.params.idOrKind);
 
-  if (saved) return <PickupForm title={t('places.pickups.edit')} initial={{ ...saved, note: saved.note ?? '' }} />;
+  if (saved)
+    return (
+      <PickupForm title={t('places.pickups.edit')} initial={{ ...saved, note: saved.note ?? '' }} />
+    );
   if (pickups && kind) {
     const label = kind === 'custom' ? '' : t(`places.pickups.kind.${kind}`);
-    return <PickupForm title={t(`places.pickups.add.${kind}`)} initial={{ kind, label, note: '', isDefault: !pickups.length }} />;
+    return (
+      <PickupForm
+        title={t(`places.pickups.add.${kind}`)}
+        initial={{ kind, label, note: '', isDefault: !pickups.length }}
+      />
+    );
   }
   return (
     <Screen title={t('places.pickups.title')}>
-      <Loaded query={query}>{() => <Empty icon="location-outline" message={t('places.pickups.gone')} />}</Loaded>
+      <Loaded query={query}>
+        {() => <Empty icon="location-outline" message={t('places.pickups.gone')} />}
+      </Loaded>
     </Screen>
   );
 }

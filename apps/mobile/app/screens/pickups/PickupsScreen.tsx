@@ -26,7 +26,9 @@ export function PickupsScreen(): ReactNode {
   return (
     <Screen
       title={t('places.pickups.title')}
-      footer={<Button icon="add" label={t('places.pickups.add.custom')} onPress={() => open('custom')} />}
+      footer={
+        <Button icon="add" label={t('places.pickups.add.custom')} onPress={() => open('custom')} />
+      }
     >
       <Loaded query={pickups}>
         {({ items }) => (
@@ -35,17 +37,19 @@ export function PickupsScreen(): ReactNode {
             {items.map((pickup) => (
               <PickupCard key={pickup.id} pickup={pickup} onPress={() => open(pickup.id)} />
             ))}
-            {USUAL_KINDS.filter((usual) => !items.some(({ kind }) => kind === usual)).map((kind) => (
-              <Card key={kind} onPress={() => open(kind)} style={{ borderStyle: 'dashed' }}>
-                <Row gap={12}>
-                  <Icon name={PICKUP_ICONS[kind]} />
-                  <Text grow weight="medium">
-                    {t(`places.pickups.add.${kind}`)}
-                  </Text>
-                  <Icon name="add" colour={colours.link} />
-                </Row>
-              </Card>
-            ))}
+            {USUAL_KINDS.filter((usual) => !items.some(({ kind }) => kind === usual)).map(
+              (kind) => (
+                <Card key={kind} onPress={() => open(kind)} style={{ borderStyle: 'dashed' }}>
+                  <Row gap={12}>
+                    <Icon name={PICKUP_ICONS[kind]} />
+                    <Text grow weight="medium">
+                      {t(`places.pickups.add.${kind}`)}
+                    </Text>
+                    <Icon name="add" colour={colours.link} />
+                  </Row>
+                </Card>
+              ),
+            )}
           </Column>
         )}
       </Loaded>

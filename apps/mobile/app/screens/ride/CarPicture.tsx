@@ -69,7 +69,15 @@ export function CarPicture({ kind, width }: { kind: keyof typeof CARS; width: nu
         <Rect x={ends[0] + 0.5} y={24} width={3} height={2.5} fill={colours.danger} />
         <Rect x={ends[1] - 5.5} y={25} width={4} height={2.2} rx={1} fill={colours.warning} />
         {wheels.map((x) => (
-          <Circle key={x} cx={x} cy={32.5} r={4} fill={colours.paper} stroke={colours.ink} strokeWidth={3.4} />
+          <Circle
+            key={x}
+            cx={x}
+            cy={32.5}
+            r={4}
+            fill={colours.paper}
+            stroke={colours.ink}
+            strokeWidth={3.4}
+          />
         ))}
       </Svg>
     </View>

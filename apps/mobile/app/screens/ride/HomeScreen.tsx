@@ -38,7 +38,11 @@ export function HomeScreen(): ReactNode {
         <NextBooking />
         <Row wrap gap={12} align="stretch">
           {SERVICES.map((service) => (
-            <Card key={service.name} onPress={() => navigate(service.screen)} style={styles.service}>
+            <Card
+              key={service.name}
+              onPress={() => navigate(service.screen)}
+              style={styles.service}
+            >
               <CarPicture kind={service.car} width={100} />
               <Column gap={2}>
                 <Text weight="semibold">{t(`ride.home.${service.name}`)}</Text>
@@ -65,7 +69,12 @@ function WhereIAm(): ReactNode {
     <>
       <TownMap label={t('ride.home.map')} me={isOutOfTown ? null : position} />
       {access === 'unasked' && (
-        <Chip icon="navigate-outline" label={t('ride.home.showMe')} onPress={ask} style={styles.ask} />
+        <Chip
+          icon="navigate-outline"
+          label={t('ride.home.showMe')}
+          onPress={ask}
+          style={styles.ask}
+        />
       )}
       {isOutOfTown && (
         <View style={styles.notice}>

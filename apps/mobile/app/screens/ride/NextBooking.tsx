@@ -27,7 +27,9 @@ export function NextBooking(): ReactNode {
     );
 
   const active = trips.filter(({ status }) => ACTIVE.includes(status));
-  return (active.length ? active : trips.slice(0, 1)).map((trip) => <BookingBanner key={trip.id} trip={trip} />);
+  return (active.length ? active : trips.slice(0, 1)).map((trip) => (
+    <BookingBanner key={trip.id} trip={trip} />
+  ));
 }
 
 function BookingBanner({ trip }: { trip: Trip }): ReactNode {
@@ -44,7 +46,9 @@ function BookingBanner({ trip }: { trip: Trip }): ReactNode {
         <Icon name={isRide ? 'car-outline' : 'school-outline'} />
         <Column gap={4} grow>
           <Text weight="semibold">
-            {name ? t(isRide ? 'ride.home.rideTo' : 'ride.home.lessonWith', { name }) : t(`common.tripKind.${trip.kind}`)}
+            {name
+              ? t(isRide ? 'ride.home.rideTo' : 'ride.home.lessonWith', { name })
+              : t(`common.tripKind.${trip.kind}`)}
           </Text>
           <Row wrap>
             <StatusBadge status={trip.status} />

@@ -10,18 +10,25 @@ import { useGetTripQuery } from '@/store/trips';
 import { RideForm } from './request/RideForm';
 import { orderOf } from './useRequestRide';
 
-export function RideRequestScreen({ route }: StaticScreenProps<{ retryOf?: string } | undefined>): ReactNode {
+export function RideRequestScreen({
+  route,
+}: StaticScreenProps<{ retryOf?: string } | undefined>): ReactNode {
   const { t } = useTranslation();
   const { dispatch } = useNavigation();
   const retryOf = route.params?.retryOf;
-  const unfinished = useUpcomingTrips('customer').currentData?.find(({ id, kind }) => kind === 'ride' && id !== retryOf);
+  const unfinished = useUpcomingTrips('customer').currentData?.find(
+    ({ id, kind }) => kind === 'ride' && id !== retryOf,
+  );
   const form = retryOf ? <FormLike tripId={retryOf} /> : <RideForm />;
 
   return (
     <Screen bleed title={t('ride.home.ride')}>
       {unfinished ? (
         <Empty icon="car-outline" message={t('ride.alreadyRiding')}>
-          <Button label={t('ride.follow')} onPress={() => dispatch(StackActions.replace('Tracking', { tripId: unfinished.id }))} />
+          <Button
+            label={t('ride.follow')}
+            onPress={() => dispatch(StackActions.replace('Tracking', { tripId: unfinished.id }))}
+          />
         </Empty>
       ) : (
         form
@@ -32,5 +39,9 @@ export function RideRequestScreen({ route }: StaticScreenProps<{ retryOf?: strin
 
 function FormLike({ tripId }: { tripId: string }): ReactNode {
   const query = useGetTripQuery({ params: { id: tripId } });
-  return <Loaded query={query}>{(trip) => <RideForm start={{ ...orderOf(trip), copyOf: tripId }} />}</Loaded>;
+  return (
+    <Loaded query={query}>
+      {(trip) => <RideForm start={{ ...orderOf(trip), copyOf: tripId }} />}
+    </Loaded>
+  );
 }

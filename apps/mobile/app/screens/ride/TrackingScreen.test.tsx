@@ -50,7 +50,8 @@ beforeEach(async () => {
 
 test('a ping redraws the marker and the ETA, and only a new status redraws the screen', async () => {
   const before = redrawCounts();
-  for (const lat of [51.589, 51.588, 51.587]) await server.change({ [FEED]: feed(lat, { etaMin: 3 }) });
+  for (const lat of [51.589, 51.588, 51.587])
+    await server.change({ [FEED]: feed(lat, { etaMin: 3 }) });
   await pass(GLIDE);
   expect(carLatitude()).toBe(51.587);
   expect(screen.getByLabelText('3 min away')).toBeOnTheScreen();

@@ -22,11 +22,18 @@ export function TrackingScreen({ route }: StaticScreenProps<{ tripId: string }>)
       </Screen>
     );
   if (trip.side === 'provider') return <ToJobPanel trip={trip} />;
-  return UNFINISHED.includes(trip.status) ? <LiveTrip key={trip.id} trip={trip} /> : <Ending trip={trip} />;
+  return UNFINISHED.includes(trip.status) ? (
+    <LiveTrip key={trip.id} trip={trip} />
+  ) : (
+    <Ending trip={trip} />
+  );
 }
 
 function ToJobPanel({ trip: { id } }: { trip: Trip }): null {
   const navigation = useNavigation();
-  useEffect(() => navigation.dispatch(StackActions.replace('Job', { tripId: id })), [navigation, id]);
+  useEffect(
+    () => navigation.dispatch(StackActions.replace('Job', { tripId: id })),
+    [navigation, id],
+  );
   return null;
 }

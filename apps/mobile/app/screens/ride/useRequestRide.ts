@@ -15,7 +15,9 @@ export function orderOf(trip: Trip): RideOrder | undefined {
 }
 
 /** Requests a ride, and puts its tracking in place of the present screen. */
-export function useRequestRide(onRequested?: () => void): [request: (order: RideOrder) => Promise<void>, busy: boolean] {
+export function useRequestRide(
+  onRequested?: () => void,
+): [request: (order: RideOrder) => Promise<void>, busy: boolean] {
   const { dispatch } = useNavigation();
   const [requestRide, { isLoading, isSuccess }] = useRequestRideMutation();
 
@@ -25,5 +27,8 @@ export function useRequestRide(onRequested?: () => void): [request: (order: Ride
     dispatch(StackActions.replace('Tracking', { tripId: id }));
   }
 
-  return [(body) => requestRide({ body }).unwrap().then(follow, announceFailure), isLoading || isSuccess];
+  return [
+    (body) => requestRide({ body }).unwrap().then(follow, announceFailure),
+    isLoading || isSuccess,
+  ];
 }

@@ -18,7 +18,14 @@ export function PlaceBox({ purpose, value, onChange, ...labelled }: PlaceBoxProp
         shown={value ? nameOf(value) : undefined}
         onPress={() => setOpen(true)}
       />
-      <PlacePicker open={open} onClose={() => setOpen(false)} title={labelled.label} purpose={purpose} value={value} onPick={onChange} />
+      <PlacePicker
+        open={open}
+        onClose={() => setOpen(false)}
+        title={labelled.label}
+        purpose={purpose}
+        value={value}
+        onPick={onChange}
+      />
     </>
   );
 }

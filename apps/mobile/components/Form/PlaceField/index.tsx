@@ -8,7 +8,12 @@ interface PlaceFieldProps extends Omit<PlaceBoxProps, 'value' | 'onChange'> {
   onNote?: (note: string) => void;
 }
 
-export function PlaceField<Typed extends FieldValues, Valid>({ control, name, onNote, ...box }: Bound<Typed, Valid> & PlaceFieldProps): ReactNode {
+export function PlaceField<Typed extends FieldValues, Valid>({
+  control,
+  name,
+  onNote,
+  ...box
+}: Bound<Typed, Valid> & PlaceFieldProps): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <PlaceBox

@@ -22,7 +22,10 @@ export function BrowserMap({ scene, onEvent }: SurfaceProps): ReactNode {
   useEffect(() => {
     if (!container.current) return;
     try {
-      const map = openMap(container.current, { scene: firstScene, onEvent: (event) => report(event) });
+      const map = openMap(container.current, {
+        scene: firstScene,
+        onEvent: (event) => report(event),
+      });
       map.on('style.load', () => setOpened(map));
       return () => map.remove();
     } catch {
@@ -63,7 +66,13 @@ function Contents({ map, scene }: { map: MapLibre; scene: Scene }): ReactNode {
       )}
       {car && (
         <Placed map={map} point={car} level={2} glides={animated}>
-          <div style={{ display: 'flex', rotate: `${car.angle}deg`, transition: animated ? `rotate ${TURN}ms` : 'none' }}>
+          <div
+            style={{
+              display: 'flex',
+              rotate: `${car.angle}deg`,
+              transition: animated ? `rotate ${TURN}ms` : 'none',
+            }}
+          >
             <CarSymbol />
           </div>
         </Placed>

@@ -5,7 +5,12 @@ import type { Scene } from '../scene';
 
 const MOVE_DURATION = 500;
 
-export const cornersOf = ({ west, south, east, north }: Bounds): LngLatBoundsLike => [west, south, east, north];
+export const cornersOf = ({ west, south, east, north }: Bounds): LngLatBoundsLike => [
+  west,
+  south,
+  east,
+  north,
+];
 
 export const clearOf = (covered: number, margin: number): FitBoundsOptions => ({
   padding: { top: margin, left: margin, right: margin, bottom: covered + margin },
@@ -20,7 +25,11 @@ export function useCamera(map: MapLibre, { frame, following, covered, margin }: 
     function show(duration: number): void {
       // A screen behind another has no size.
       if (map.getContainer().clientHeight <= covered + 2 * margin) return;
-      map.fitBounds(cornersOf({ west, south, east, north }), { ...clearOf(covered, margin), linear: true, duration });
+      map.fitBounds(cornersOf({ west, south, east, north }), {
+        ...clearOf(covered, margin),
+        linear: true,
+        duration,
+      });
     }
     show(map.areTilesLoaded() ? MOVE_DURATION : 0);
     return map.on('resize', () => show(0)).unsubscribe;

@@ -24,6 +24,14 @@ function useShape(map: MapLibre, source: string, shape: object): void {
 }
 
 export function useShapes(map: MapLibre, { circle, line = [] }: Features): void {
-  useShape(map, SOURCES.circle, circle ? { type: 'Polygon', coordinates: [ring(circle)] } : NO_SHAPE);
-  useShape(map, SOURCES.line, line.length > 1 ? { type: 'LineString', coordinates: line.map(lonLat) } : NO_SHAPE);
+  useShape(
+    map,
+    SOURCES.circle,
+    circle ? { type: 'Polygon', coordinates: [ring(circle)] } : NO_SHAPE,
+  );
+  useShape(
+    map,
+    SOURCES.line,
+    line.length > 1 ? { type: 'LineString', coordinates: line.map(lonLat) } : NO_SHAPE,
+  );
 }

@@ -33,7 +33,9 @@ export function HostedMap({ scene, onEvent }: SurfaceProps): ReactNode {
       onError={fail}
       onHttpError={fail}
       // Android ends a web view's process when memory is short, and that view cannot be used again.
-      onRenderProcessGone={({ nativeEvent }) => (nativeEvent.didCrash ? fail() : setRestarts(restarts + 1))}
+      onRenderProcessGone={({ nativeEvent }) =>
+        nativeEvent.didCrash ? fail() : setRestarts(restarts + 1)
+      }
       nestedScrollEnabled
       overScrollMode="never"
       setBuiltInZoomControls={false}

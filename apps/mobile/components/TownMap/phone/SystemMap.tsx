@@ -1,7 +1,13 @@
 import type { Bounds, Point } from '@dlt/domain/geo';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Circle, Polyline, type LatLng, type Provider, type Region } from 'react-native-maps';
+import MapView, {
+  Circle,
+  Polyline,
+  type LatLng,
+  type Provider,
+  type Region,
+} from 'react-native-maps';
 import { colours } from '@/constants/theme';
 import { palette } from '../palette';
 import type { SurfaceProps } from '../scene';
@@ -15,7 +21,11 @@ const PALE_GOOGLE_MAP = [
     water: palette.water,
     'poi.park': palette.land.park,
     'road.highway': palette.mainRoad,
-  }).map(([featureType, color]) => ({ featureType, elementType: 'geometry.fill', stylers: [{ color }] })),
+  }).map(([featureType, color]) => ({
+    featureType,
+    elementType: 'geometry.fill',
+    stylers: [{ color }],
+  })),
 ];
 
 const pointAt = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lon: longitude });
@@ -28,7 +38,11 @@ const regionOf = ({ south, west, north, east }: Bounds): Region => ({
 });
 
 /** The phone's own map: Apple's, unless the provider is Google. */
-export function SystemMap({ scene, onEvent, provider }: SurfaceProps & { provider?: Provider }): ReactNode {
+export function SystemMap({
+  scene,
+  onEvent,
+  provider,
+}: SurfaceProps & { provider?: Provider }): ReactNode {
   const { label, frame, following, covered, margin, pins, me, car, circle, line = [] } = scene;
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(regionOf(frame));
@@ -72,7 +86,9 @@ export function SystemMap({ scene, onEvent, provider }: SurfaceProps & { provide
         if (isGesture) panned();
         moved(middle);
       }}
-      onPress={({ nativeEvent }) => onEvent({ type: 'pressed', point: pointAt(nativeEvent.coordinate) })}
+      onPress={({ nativeEvent }) =>
+        onEvent({ type: 'pressed', point: pointAt(nativeEvent.coordinate) })
+      }
     >
       {circle && (
         <Circle
@@ -83,7 +99,12 @@ export function SystemMap({ scene, onEvent, provider }: SurfaceProps & { provide
         />
       )}
       {line.length > 1 && (
-        <Polyline coordinates={line.map(coordinateOf)} strokeColor={colours.ink} strokeWidth={3} lineDashPattern={[3, 6]} />
+        <Polyline
+          coordinates={line.map(coordinateOf)}
+          strokeColor={colours.ink}
+          strokeWidth={3}
+          lineDashPattern={[3, 6]}
+        />
       )}
       {me && (
         <DrawnMarker coordinate={coordinateOf(me)} zIndex={1}>
@@ -91,7 +112,9 @@ export function SystemMap({ scene, onEvent, provider }: SurfaceProps & { provide
         </DrawnMarker>
       )}
       {car && <CarMarker car={car} turnedByMap={isGoogle} />}
-      {pins?.map((pin, index) => <PinMarker key={index} pin={pin} />)}
+      {pins?.map((pin, index) => (
+        <PinMarker key={index} pin={pin} />
+      ))}
     </MapView>
   );
 }

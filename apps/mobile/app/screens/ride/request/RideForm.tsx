@@ -21,7 +21,9 @@ export function RideForm({ start }: { start?: Choices }): ReactNode {
   const [choosing, setChoosing] = useState<Stop | 'pin' | 'type'>();
   const close = (): void => setChoosing(undefined);
   const [request, busy] = useRequestRide(draft.discard);
-  const fares = useEstimateFaresQuery(pickup && destination ? { body: { pickup, destination } } : skipToken);
+  const fares = useEstimateFaresQuery(
+    pickup && destination ? { body: { pickup, destination } } : skipToken,
+  );
   const pins = STOPS.flatMap((kind) => (draft[kind] ? { kind, point: draft[kind] } : []));
 
   function nextStep(): ButtonProps {
@@ -39,7 +41,9 @@ export function RideForm({ start }: { start?: Choices }): ReactNode {
       online: true,
       busy,
       disabled: !fares.currentData,
-      label: isCustom ? t('ride.requestCustom') : t('ride.request', { carClass: t(`common.carClass.${carClass}`) }),
+      label: isCustom
+        ? t('ride.requestCustom')
+        : t('ride.request', { carClass: t(`common.carClass.${carClass}`) }),
       onPress: () => request(isCustom ? { ...order, customType, customRequest } : order),
     };
   }
@@ -57,10 +61,12 @@ export function RideForm({ start }: { start?: Choices }): ReactNode {
       >
         <Stops draft={draft} onChoose={setChoosing} />
         <PickupAdvice draft={draft} onMovePin={() => setChoosing('pin')} />
-{pickup && !destination && <UsualDestinations draft={draft} />}
+        {pickup && !destination && <UsualDestinations draft={draft} />}
         {pickup && destination && (
           <Loaded query={fares} rows={4} rowHeight={52}>
-            {({ items }) => <FareChoice fares={items} draft={draft} onCustom={() => setChoosing('type')} />}
+            {({ items }) => (
+              <FareChoice fares={items} draft={draft} onCustom={() => setChoosing('type')} />
+            )}
           </Loaded>
         )}
       </MapWithSheet>

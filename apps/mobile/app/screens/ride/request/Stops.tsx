@@ -17,23 +17,38 @@ import type { RideDraft } from './useRideDraft';
 export const STOPS = ['pickup', 'destination'] as const;
 export type Stop = (typeof STOPS)[number];
 
-export function Stops({ draft, onChoose }: { draft: RideDraft; onChoose: (stop: Stop) => void }): ReactNode {
+export function Stops({
+  draft,
+  onChoose,
+}: {
+  draft: RideDraft;
+  onChoose: (stop: Stop) => void;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
       {STOPS.map((stop) => {
         const place = draft[stop];
-        const unset = stop === 'pickup' && draft.locating ? t('places.locating') : t(`ride.unset.${stop}`);
+        const unset =
+          stop === 'pickup' && draft.locating ? t('places.locating') : t(`ride.unset.${stop}`);
         const shown = place ? nameOf(place) : unset;
         return (
-          <Tappable key={stop} aria-label={`${t(`ride.${stop}`)}: ${shown}`} onPress={() => onChoose(stop)}>
+          <Tappable
+            key={stop}
+            aria-label={`${t(`ride.${stop}`)}: ${shown}`}
+            onPress={() => onChoose(stop)}
+          >
             <Row gap={12}>
               <View style={[styles.mark, stop === 'pickup' && styles.round]} />
               <Row grow style={[styles.words, stop === 'destination' && styles.ruled]}>
                 <Text grow weight="medium" tone={place ? 'ink' : 'muted'}>
                   {shown}
                 </Text>
-                <Icon name={place ? 'pencil-outline' : 'search-outline'} size={18} colour={colours.faint} />
+                <Icon
+                  name={place ? 'pencil-outline' : 'search-outline'}
+                  size={18}
+                  colour={colours.faint}
+                />
               </Row>
             </Row>
           </Tappable>
@@ -44,7 +59,13 @@ export function Stops({ draft, onChoose }: { draft: RideDraft; onChoose: (stop: 
 }
 
 /** Why the pickup has to be chosen, or checked, by hand. */
-export function PickupAdvice({ draft, onMovePin }: { draft: RideDraft; onMovePin: () => void }): ReactNode {
+export function PickupAdvice({
+  draft,
+  onMovePin,
+}: {
+  draft: RideDraft;
+  onMovePin: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { name: region } = useRegion();
   if (draft.roughMetres)
@@ -54,7 +75,11 @@ export function PickupAdvice({ draft, onMovePin }: { draft: RideDraft; onMovePin
       </Callout>
     );
   if (draft.pickup) return null;
-  return draft.isOutOfTown ? <Callout message={t('places.youAreOutside', { region })} /> : <LocationHelp purpose="pickup" />;
+  return draft.isOutOfTown ? (
+    <Callout message={t('places.youAreOutside', { region })} />
+  ) : (
+    <LocationHelp purpose="pickup" />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -8,7 +8,9 @@ const SHOWN = 3;
 
 export function UsualDestinations({ draft }: { draft: RideDraft }): ReactNode {
   const { saved, recent } = useKnownPlaces();
-  const usual = [...saved, ...recent].filter(({ place }) => place.address !== draft.pickup?.address);
+  const usual = [...saved, ...recent].filter(
+    ({ place }) => place.address !== draft.pickup?.address,
+  );
   if (!usual.length) return null;
 
   return (

@@ -55,7 +55,12 @@ export function CashAndNote({ draft }: { draft: RideDraft }): ReactNode {
           </Text>
         </Row>
       </Tappable>
-      <Sheet open={writing} onClose={close} title={t('ride.addNote')} footer={<Button label={t('common.done')} onPress={close} />}>
+      <Sheet
+        open={writing}
+        onClose={close}
+        title={t('ride.addNote')}
+        footer={<Button label={t('common.done')} onPress={close} />}
+      >
         <NoteBox
           label={t('ride.note')}
           placeholder={t('places.pickups.noteExample')}
@@ -67,10 +72,17 @@ export function CashAndNote({ draft }: { draft: RideDraft }): ReactNode {
   );
 }
 
-export function CustomVehicleSheet({ draft, ...sheet }: Pick<SheetProps, 'open' | 'onClose'> & { draft: RideDraft }): ReactNode {
+export function CustomVehicleSheet({
+  draft,
+  ...sheet
+}: Pick<SheetProps, 'open' | 'onClose'> & { draft: RideDraft }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet {...sheet} title={t('common.carClass.custom')} footer={<Button label={t('common.done')} onPress={sheet.onClose} />}>
+    <Sheet
+      {...sheet}
+      title={t('common.carClass.custom')}
+      footer={<Button label={t('common.done')} onPress={sheet.onClose} />}
+    >
       <ChipChoice
         label={t('ride.vehicleType')}
         options={CUSTOM_TYPES.map((value) => ({ value, label: t(`common.customType.${value}`) }))}

@@ -30,15 +30,17 @@ export interface RideDraft extends Choices {
 export function useRideDraft(start?: Choices): RideDraft {
   const [kept, keep] = useRemembered<{ choices: Choices; until: number }>('rideDraft');
   const [choices, setChoices] = useState(() => {
-    const resumes = kept && kept.until > serverNow().getTime() && (!start || start.copyOf === kept.choices.copyOf);
+    const resumes =
+      kept &&
+      kept.until > serverNow().getTime() &&
+      (!start || start.copyOf === kept.choices.copyOf);
     return resumes ? kept.choices : (start ?? {});
   });
 
   // Only a clearly better fix replaces the first, so that the pickup and the fares hold still.
   const { place, roughMetres, locating, isOutOfTown } = useMyPlace();
   const [here, setHere] = useState<{ place: Place; roughMetres?: number }>();
-  if (place && (!here || (here.roughMetres && !roughMetres)))
-    setHere({ place, roughMetres });
+  if (place && (!here || (here.roughMetres && !roughMetres))) setHere({ place, roughMetres });
 
   return {
     carClass: 'economy',

@@ -6,5 +6,11 @@ import { GlyphButton } from '@/components/Button';
 export function DetailsButton({ tripId }: { tripId: string }): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  return <GlyphButton icon="receipt-outline" label={t('tracking.details')} onPress={() => navigate('Trip', { tripId }, { pop: true })} />;
+  return (
+    <GlyphButton
+      icon="receipt-outline"
+      label={t('tracking.details')}
+      onPress={() => navigate('Trip', { tripId }, { pop: true })}
+    />
+  );
 }

@@ -54,7 +54,7 @@ export function Ending({ trip }: { trip: Trip }): ReactNode {
           </Text>
         )}
       </Column>
-<TripOutcome trip={trip} />
+      <TripOutcome trip={trip} />
       {status === 'completed' && (
         <>
           <Card highlighted style={styles.cash}>

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { TownMap, type MapPin } from '@/components/TownMap';
 import { useLive } from './useLive';
 
-export const lastStopOf = (trip: Trip): Place | null => (trip.kind === 'ride' ? trip.destination : trip.dropOff);
+export const lastStopOf = (trip: Trip): Place | null =>
+  trip.kind === 'ride' ? trip.destination : trip.dropOff;
 
 export function LiveMap({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +18,15 @@ export function LiveMap({ trip }: { trip: Trip }): ReactNode {
   const pins: MapPin[] = [];
   const isPickupBehind = ABOARD.includes(status) && lastStop;
   if (pickup && !isPickupBehind) pins.push({ kind: 'pickup', point: pickup });
-  if (lastStop && !BEFORE_PICKUP.includes(status)) pins.push({ kind: 'destination', point: lastStop });
+  if (lastStop && !BEFORE_PICKUP.includes(status))
+    pins.push({ kind: 'destination', point: lastStop });
 
-  return <TownMap label={t('tracking.map')} car={car} pins={pins} line={pins.map(({ point }) => point)} />;
+  return (
+    <TownMap
+      label={t('tracking.map')}
+      car={car}
+      pins={pins}
+      line={pins.map(({ point }) => point)}
+    />
+  );
 }

@@ -36,8 +36,16 @@ export function LiveTrip({ trip }: { trip: Trip }): ReactNode {
   }, [dispatch, liveStatus, trip.status]);
 
   return (
-    <Screen bleed title={t(`tracking.title.${trip.kind}`)} right={<DetailsButton tripId={trip.id} />}>
-      <MapWithSheet map={<LiveMap trip={trip} />} footer={<Actions trip={trip} />} share={SHEET_SHARE}>
+    <Screen
+      bleed
+      title={t(`tracking.title.${trip.kind}`)}
+      right={<DetailsButton tripId={trip.id} />}
+    >
+      <MapWithSheet
+        map={<LiveMap trip={trip} />}
+        footer={<Actions trip={trip} />}
+        share={SHEET_SHARE}
+      >
         <Progress trip={trip} />
         <PickupCode trip={trip} />
         {trip.provider && <Rule />}
@@ -45,7 +53,13 @@ export function LiveTrip({ trip }: { trip: Trip }): ReactNode {
         <SeeMeSwitch trip={trip} />
         <Rule />
         <Itinerary from={trip.pickup} to={lastStopOf(trip)} />
-        {trip.note ? <ListRow icon="chatbubble-ellipses-outline" title={t('tracking.yourNote')} detail={trip.note} /> : null}
+        {trip.note ? (
+          <ListRow
+            icon="chatbubble-ellipses-outline"
+            title={t('tracking.yourNote')}
+            detail={trip.note}
+          />
+        ) : null}
         <CashLine trip={trip} />
         <NotificationHelp />
       </MapWithSheet>
@@ -60,11 +74,19 @@ function Actions({ trip }: { trip: Trip }): ReactNode {
 
   return (
     <Row wrap>
-      {phone ? <Button grow icon="call-outline" label={t('tracking.call')} onPress={() => dial(phone)} /> : null}
+      {phone ? (
+        <Button grow icon="call-outline" label={t('tracking.call')} onPress={() => dial(phone)} />
+      ) : null}
       <ShareTrip grow tripId={trip.id} />
       {mayMove(trip, 'cancelled', 'customer') && (
         <>
-          <Button grow online variant="quietDanger" label={t('common.cancel')} onPress={() => setCancelling(true)} />
+          <Button
+            grow
+            online
+            variant="quietDanger"
+            label={t('common.cancel')}
+            onPress={() => setCancelling(true)}
+          />
           <CancelTripSheet trip={trip} open={cancelling} onClose={() => setCancelling(false)} />
         </>
       )}

@@ -11,14 +11,23 @@ import { Text } from '@/components/Text';
 import { scalable } from '@/components/Text/scalable';
 import { useConfirmPickupMutation } from '@/store/trips';
 
-export function PickupCode({ trip: { id, status, pickupCheck, pickupCode } }: { trip: Trip }): ReactNode {
+export function PickupCode({
+  trip: { id, status, pickupCheck, pickupCode },
+}: {
+  trip: Trip;
+}): ReactNode {
   const { t } = useTranslation();
   const [confirmPickup, { isLoading }] = useConfirmPickupMutation();
   if (!BEFORE_PICKUP.includes(status)) return null;
 
   if (pickupCheck === 'locked')
     return (
-      <Callout signal="warning" icon="lock-closed-outline" title={t('tracking.code.lockedTitle')} message={t('tracking.code.locked')}>
+      <Callout
+        signal="warning"
+        icon="lock-closed-outline"
+        title={t('tracking.code.lockedTitle')}
+        message={t('tracking.code.locked')}
+      >
         <Button
           online
           variant="outlined"

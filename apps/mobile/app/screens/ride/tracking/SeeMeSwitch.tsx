@@ -8,7 +8,11 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
 import { useSetCustomerVisibleMutation } from '@/store/trips';
 
-export function SeeMeSwitch({ trip: { id, kind, status, customerVisible } }: { trip: Trip }): ReactNode {
+export function SeeMeSwitch({
+  trip: { id, kind, status, customerVisible },
+}: {
+  trip: Trip;
+}): ReactNode {
   const { t } = useTranslation();
   const { ask } = useLocationAccess();
   const [setVisible] = useSetCustomerVisibleMutation();
@@ -18,7 +22,8 @@ export function SeeMeSwitch({ trip: { id, kind, status, customerVisible } }: { t
   async function change(visible: boolean): Promise<void> {
     const allowed = !visible || (await ask());
     setWanted(visible);
-    if (allowed) await setVisible({ params: { id }, body: { visible } }).unwrap().catch(announceFailure);
+    if (allowed)
+      await setVisible({ params: { id }, body: { visible } }).unwrap().catch(announceFailure);
   }
 
   return (
