@@ -1,17 +1,16 @@
 import { useEffect, useState } from 'react';
 import { clockCorrection, serverNow } from '@/config/serverClock';
+import { useObservable } from './useObservable';
 
-/** The server's time, redrawing the caller at this interval. */
+const readClock = () => ({ now: serverNow(), correction: clockCorrection.get() });
+
+/** The server's time, redrawing the caller at this interval and when the clock is corrected. */
 export function useNow(interval: number): Date {
-  const [now, setNow] = useState(serverNow);
+  const [reading, setReading] = useState(readClock);
+  if (useObservable(clockCorrection) !== reading.correction) setReading(readClock());
   useEffect(() => {
-    const tick = (): void => setNow(serverNow());
-    const ticking = setInterval(tick, interval);
-    const stopListening = clockCorrection.subscribe(tick);
-    return () => {
-      clearInterval(ticking);
-      stopListening();
-    };
+    const ticking = setInterval(() => setReading(readClock()), interval);
+    return () => clearInterval(ticking);
   }, [interval]);
-  return now;
+  return reading.now;
 }

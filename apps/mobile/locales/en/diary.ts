@@ -3,8 +3,6 @@ export const diary = {
   howTo:
     'Tap an hour to open or close it, or hold and drag across hours and days. Tap a date to see the day as a list and type exact times.',
   thisWeek: 'This week',
-  previousWeek: 'Previous week',
-  nextWeek: 'Next week',
   goToWeek: 'Go to a week',
   plan: 'Plan your time',
   emptyDay: 'Nothing is open or booked on this day.',

@@ -5,8 +5,6 @@ export const diary: typeof en.diary = {
   howTo:
     'Toca una hora para abrirla o cerrarla, o mantén pulsado y arrastra por horas y días. Toca una fecha para ver el día como lista y escribir horas exactas.',
   thisWeek: 'Esta semana',
-  previousWeek: 'Semana anterior',
-  nextWeek: 'Semana siguiente',
   goToWeek: 'Ir a una semana',
   plan: 'Organiza tu tiempo',
   emptyDay: 'Este día no hay nada libre ni reservado.',

@@ -12,6 +12,7 @@ import { Text } from '@/components/Text';
 import { useFormats } from '@/hooks/useFormats';
 import { useToday } from '@/hooks/useToday';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { nameOf } from '@/utils/places';
 import { LONG_DAY } from './dates';
 import type { Block, Day } from './grid/layout';
 import { KIND_ICONS } from './grid/Swatch';
@@ -75,7 +76,7 @@ function BlockRow({ block, onOpen }: { block: Block; onOpen: (stop: RunStop) => 
   const { t } = useTranslation();
   const { name, hours } = useBlockWords(block);
   const { kind, stop } = block;
-  const where = stop?.place?.address || stop?.place?.label;
+  const where = stop?.place && nameOf(stop.place);
   return (
     <ListRow
       icon={KIND_ICONS[kind]}

@@ -1,6 +1,7 @@
 import { daysOffForm, type DaysOff } from '@dlt/domain/contract/availability';
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { announce, announceFailure } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -25,11 +26,17 @@ export function DaysOffScreen({ route }: StaticScreenProps<{ date: string }>): R
   const { t } = useTranslation();
   const { date } = route.params;
   const [addDaysOff, { isLoading }] = useAddDaysOffMutation();
-  const { control, handleSubmit, reset, formState, showFailure } = useValidatedForm(daysOffForm, {
-    from: date,
-    to: date,
-    title: '',
-  });
+  const { control, handleSubmit, reset, setValue, getValues, formState, showFailure } =
+    useValidatedForm(daysOffForm, {
+      from: date,
+      to: date,
+      title: '',
+    });
+  const firstDay = useWatch({ control, name: 'from' });
+  useEffect(() => {
+    if (firstDay > getValues('to')) setValue('to', firstDay);
+  }, [firstDay, getValues, setValue]);
+
   const add = handleSubmit((body) =>
     addDaysOff({ body })
       .unwrap()

@@ -13,6 +13,8 @@ export const pickedHours = z
   .object({ from: z.string(), to: z.string().transform((to) => (to === '00:00' ? '24:00' : to)) })
   .pipe(dailyHours);
 
+export const asPicked = (time: string): string => (time === '24:00' ? '00:00' : time);
+
 interface RangeFieldsProps<Typed extends FieldValues, Valid> {
   control: Control<Typed, unknown, Valid>;
   mode: 'date' | 'time';

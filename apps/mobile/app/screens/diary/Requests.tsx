@@ -10,6 +10,7 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { colours } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
+import { nameOf } from '@/utils/places';
 
 /** The most urgent request, with the others a tap away so that the grid stays in view. */
 export function Requests({ requests }: { requests: Lesson[] }): ReactNode {
@@ -53,7 +54,7 @@ function RequestCard({ lesson }: { lesson: Lesson }): ReactNode {
           {dayAndTime(start)} · {t('common.minutes', { count: durationMin })}
         </Text>
         <Text size="small" tone="muted">
-          {[pickup, dropOff].flatMap((place) => place?.address || place?.label || []).join(' → ')}
+          {[pickup, dropOff].flatMap((place) => (place ? nameOf(place) : [])).join(' → ')}
         </Text>
       </Tappable>
       <AnswerRequest lesson={lesson} />

@@ -23,6 +23,8 @@ const USUAL_RADIUS_KM = 3;
 
 const areaForm = z.object({ limited: z.boolean(), centre: point, radiusKm: z.number() });
 
+const pointOf = ({ lat, lon }: Point): Point => ({ lat, lon });
+
 export function ServiceAreaScreen(): ReactNode {
   const { t } = useTranslation();
   const title = t('shell.more.serviceArea');
@@ -39,7 +41,7 @@ function AreaForm({ title, saved }: { title: string; saved: ServiceArea | null }
   const [changeTerms] = useChangeTermsMutation();
   const form = useValidatedForm(areaForm, {
     limited: saved !== null,
-    centre: point.parse(saved ?? region.centre),
+    centre: pointOf(saved ?? region.centre),
     radiusKm: saved?.radiusKm ?? USUAL_RADIUS_KM,
   });
   const { control } = form;
@@ -51,7 +53,7 @@ function AreaForm({ title, saved }: { title: string; saved: ServiceArea | null }
   const radiusKm = useWatch({ control, name: 'radiusKm' });
   const { currentData: address } = useNearestPlaceQuery({ query: centre });
 
-  const moveTo = ({ lat, lon }: Point): void => setCentre({ lat, lon });
+  const moveTo = (place: Point): void => setCentre(pointOf(place));
   const { south, west, north, east } = region.bounds;
   const serviceArea = limited ? { ...centre, radiusKm } : null;
 

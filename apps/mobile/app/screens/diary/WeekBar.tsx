@@ -5,13 +5,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GlyphButton } from '@/components/Button';
 import { ChoiceSheet } from '@/components/ChoiceSheet';
-import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
-import { Tappable } from '@/components/Tappable';
-import { Text } from '@/components/Text';
-import { GUTTER } from '@/constants/theme';
+import { WeekStepper } from '@/components/WeekStepper';
 import { useFormats } from '@/hooks/useFormats';
 import { useToday } from '@/hooks/useToday';
 import { DAY_AND_MONTH } from './dates';
@@ -43,25 +40,15 @@ export function WeekBar({ monday, onChange }: WeekBarProps): ReactNode {
   ] as const;
 
   return (
-    <Row gap={0} style={{ paddingLeft: GUTTER, paddingRight: 4, paddingVertical: 2 }}>
-      <Tappable onPress={() => setSheet('weeks')} style={{ flex: 1 }}>
-        <Row gap={4}>
-          <Text weight="semibold" aria-live="polite">
-            {nameOf(monday)}
-          </Text>
-          <Icon name="chevron-down" size={16} />
-        </Row>
-      </Tappable>
+    <Row gap={0} style={{ paddingHorizontal: 4, paddingVertical: 2 }}>
       <GlyphButton
-        icon="chevron-back"
-        label={t('diary.previousWeek')}
-        onPress={() => onChange(addDays(monday, -7))}
+        icon="today-outline"
+        label={t('diary.goToWeek')}
+        onPress={() => setSheet('weeks')}
       />
-      <GlyphButton
-        icon="chevron-forward"
-        label={t('diary.nextWeek')}
-        onPress={() => onChange(addDays(monday, 7))}
-      />
+      <Column grow>
+        <WeekStepper monday={monday} onChange={onChange} />
+      </Column>
       <GlyphButton
         icon="add-circle-outline"
         label={t('diary.plan')}

@@ -1,7 +1,7 @@
 import { problem } from '@dlt/domain/contract/problems';
 import type { WeeklyWindow } from '@dlt/domain/openTime';
 import { z } from 'zod';
-import { pickedHours } from './RangeFields';
+import { asPicked, pickedHours } from './RangeFields';
 
 /** The same hours on several weekdays, which is how people think of their week. */
 const shift = z.object({
@@ -27,8 +27,8 @@ export const USUAL_SHIFT: Shift = {
 
 export function shiftsOf(windows: WeeklyWindow[]): Shift[] {
   const shifts = new Map<string, Shift>();
-  for (const { weekday, ...hours } of windows) {
-    const key = hours.from + hours.to;
+  for (const { weekday, from, to } of windows) {
+    const [key, hours] = [from + to, { from, to: asPicked(to) }];
     shifts.set(key, { hours, weekdays: [...(shifts.get(key)?.weekdays ?? []), weekday] });
   }
   return [...shifts.values()];
