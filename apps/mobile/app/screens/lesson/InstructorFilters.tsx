@@ -60,7 +60,7 @@ export function InstructorFilters({
 
   return (
     <>
-      <Row wrap>
+      <Row wrap gap={6}>
         <Chip
           icon="swap-vertical"
           label={t(`booking.sort.${sort}`)}
