@@ -1,6 +1,4 @@
 export const cash = {
-  earlierWeek: 'Previous week',
-  laterWeek: 'Next week',
   due: 'Due',
   received: 'Received',
   short: 'Short',

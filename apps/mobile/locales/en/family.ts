@@ -4,7 +4,7 @@ export const family = {
   sections: { viewer: 'Shared with you', owner: 'Who can see you' },
   watchedBy: 'Sharing your location with {{names}}',
   code: 'Code',
-  sharing: { on: 'Can see your location', forTrip: 'For this trip only', paused: 'Paused' },
+  sharing: { on: 'Can see you at any time', forTrip: 'For this trip only', paused: 'Paused' },
   invite: {
     action: 'Invite someone',
     intro:

@@ -1,8 +1,6 @@
 import type * as en from '../en';
 
 export const cash: typeof en.cash = {
-  earlierWeek: 'Semana anterior',
-  laterWeek: 'Semana siguiente',
   due: 'A cobrar',
   received: 'Recibido',
   short: 'Falta',

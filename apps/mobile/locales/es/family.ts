@@ -6,7 +6,7 @@ export const family: typeof en.family = {
   sections: { viewer: 'Comparten contigo', owner: 'Quién puede verte' },
   watchedBy: 'Compartes tu ubicación con {{names}}',
   code: 'Código',
-  sharing: { on: 'Puede ver tu ubicación', forTrip: 'Solo en este viaje', paused: 'En pausa' },
+  sharing: { on: 'Puede verte en todo momento', forTrip: 'Solo en este viaje', paused: 'En pausa' },
   invite: {
     action: 'Invitar a alguien',
     intro:

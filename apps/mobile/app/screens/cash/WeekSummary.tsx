@@ -1,46 +1,26 @@
-import { addDays, mondayOf } from '@dlt/domain/calendar';
-import { DAYS_IN_WEEK } from '@dlt/domain/cash';
+import { mondayOf, type LocalDate } from '@dlt/domain/calendar';
 import type { CashWeek } from '@dlt/domain/contract/cash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GlyphButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column, Row, Rule } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
-import { Heading, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
+import { WeekStepper } from '@/components/WeekStepper';
 import { useFormats } from '@/hooks/useFormats';
 import { useToday } from '@/hooks/useToday';
 import { useGetCashWeekQuery } from '@/store/cash';
 import { CashChart } from './CashChart';
 
-const DAY_AND_MONTH = { day: 'numeric', month: 'short' } as const;
-
 export function WeekSummary(): ReactNode {
   const { t } = useTranslation();
-  const { date } = useFormats();
-  const today = useToday();
-  const [weeksBack, setWeeksBack] = useState(0);
-  const monday = addDays(mondayOf(today), -weeksBack * DAYS_IN_WEEK);
+  const thisMonday = mondayOf(useToday());
+  const [monday = thisMonday, setMonday] = useState<LocalDate>();
   const week = useGetCashWeekQuery({ query: { week: monday } });
 
   return (
     <Column gap={8}>
-      <Row>
-        <GlyphButton
-          icon="chevron-back"
-          label={t('cash.earlierWeek')}
-          onPress={() => setWeeksBack(weeksBack + 1)}
-        />
-        <Heading centred grow size="body">
-          {date(monday, DAY_AND_MONTH)} – {date(addDays(monday, DAYS_IN_WEEK - 1))}
-        </Heading>
-        <GlyphButton
-          icon="chevron-forward"
-          label={t('cash.laterWeek')}
-          disabled={weeksBack === 0}
-          onPress={() => setWeeksBack(weeksBack - 1)}
-        />
-      </Row>
+      <WeekStepper monday={monday} last={thisMonday} onChange={setMonday} />
       <Loaded query={week}>
         {(cash) => (
           <Card style={{ gap: 12 }}>

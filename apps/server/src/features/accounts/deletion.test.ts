@@ -58,10 +58,10 @@ const WORDS = {
   ownReason: 'Dentist appointment',
   theirReason: 'Clutch has gone',
 };
-const PAPERS = { licenceNo: 'QUILL710238', certificateNo: 'ADI 60417', plate: 'QV27 ZZX' };
+const PAPERS = { licenceNo: 'SAMPL710238', certificateNo: 'ADI 60417', plate: 'QV27 ZZX' };
 
 async function verifiedProvider(town, kind) {
-  const person = await signUp(town, 'Peregrine Quill', '07700900772');
+  const person = await signUp(town, 'Sample Provider', '07700900772');
   const photos = {};
   for (const photo of ['portrait', 'licence', 'certificate', 'insurance', 'vehicle'])
     photos[photo] = await uploadPhoto(town, person);
@@ -134,9 +134,9 @@ const WORK = {
 
 /** Two people who have been through everything together, each watched by a relative. */
 async function fullLives(town, kind) {
-  const customer = await signUp(town, 'Marisol Etxeberria', '07700900771');
+  const customer = await signUp(town, 'Sample Customer', '07700900771');
   const provider = await verifiedProvider(town, kind);
-  const relative = await signUp(town, 'A Relative', '07700900773');
+  const relative = await signUp(town, 'Sample Relative', '07700900773');
   const [home, school] = [
     town.place(0.31, 0.47, '14 Larkspur Row'),
     town.place(1.23, -0.89, 'Wyvern Academy'),
@@ -202,16 +202,17 @@ test.for(['driver', 'instructor'])(
       PAPERS.plate,
       WORDS.comment,
       WORDS.ownReason,
+      WORDS.theirReason,
       ...tracesOf(yard).slice(1),
     ];
     await pingFrom(town, provider, yard);
     if (kind === 'instructor') {
       const start = plus(town.now(), 5 * DAY);
       await provider.api.addPrivateEntry({
-        body: { start, end: plus(start, HOUR), title: 'Tamsin, mock test', place: pupil },
+        body: { start, end: plus(start, HOUR), title: 'Sample Pupil, mock test', place: pupil },
       });
       await provider.api.changeTerms({ body: { serviceArea: { ...yard, radiusKm: 9 } } });
-      traces.push(PAPERS.certificateNo, WORDS.theirReason, 'Tamsin', ...tracesOf(pupil));
+      traces.push(PAPERS.certificateNo, 'Sample Pupil', ...tracesOf(pupil));
     }
 
     await expectErased(town, provider, traces);
