@@ -8,7 +8,11 @@ const pickup = { lat: 51.58, lon: -3 };
 const journey = { status: 'arriving', pickup, destination: offsetBy(pickup, 10, 0) };
 
 const etaFrom = (km, { status = 'arriving', paceKmh = 0, etaMin = null } = {}) =>
-  etaMinutes({ ...offsetBy(pickup, km, 0), paceKmh, etaMin }, { ...journey, status }, DEFAULT_ROADS);
+  etaMinutes(
+    { ...offsetBy(pickup, km, 0), paceKmh, etaMin },
+    { ...journey, status },
+    DEFAULT_ROADS,
+  );
 
 test('it counts to the pickup, then to the destination, and not at all in between', () => {
   const statuses = ['arriving', 'arrived', 'on_trip', 'in_progress', 'completed'];
@@ -31,10 +35,14 @@ test('a standing car whose fix wobbles by up to 90 m never sees its estimate ris
 
 test('whatever was shown before, the estimate is within a minute of a fresh one', () => {
   fc.assert(
-    fc.property(fc.integer({ min: 0, max: 30_000 }), fc.integer({ min: 1, max: 90 }), (metres, etaMin) => {
-      const fresh = etaFrom(metres / 1000);
-      expect([fresh - 1, fresh]).toContain(etaFrom(metres / 1000, { etaMin }));
-    }),
+    fc.property(
+      fc.integer({ min: 0, max: 30_000 }),
+      fc.integer({ min: 1, max: 90 }),
+      (metres, etaMin) => {
+        const fresh = etaFrom(metres / 1000);
+        expect([fresh - 1, fresh]).toContain(etaFrom(metres / 1000, { etaMin }));
+      },
+    ),
   );
 });
 

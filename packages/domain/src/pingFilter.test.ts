@@ -43,5 +43,12 @@ test('after a jump, a fix must follow on from one of its two ends', () => {
 
 test('a heading is a compass bearing or nothing', () => {
   const headings = [0, 90.5, 360, -1, null, undefined];
-  expect(headings.map((heading) => headingOf(fix(0, 0, { heading })))).toEqual([0, 90.5, 0, null, null, null]);
+  expect(headings.map((heading) => headingOf(fix(0, 0, { heading })))).toEqual([
+    0,
+    90.5,
+    0,
+    null,
+    null,
+    null,
+  ]);
 });

@@ -8,7 +8,9 @@ test('whatever arrives while a batch is in flight goes together in the next', as
   const batches = [];
   const double = batched(
     (_, items) =>
-      new Promise((resolve) => batches.push({ items, end: () => resolve(items.map((n) => n * 2)) })),
+      new Promise((resolve) =>
+        batches.push({ items, end: () => resolve(items.map((n) => n * 2)) }),
+      ),
   );
 
   const answers = [double(context, 1)];

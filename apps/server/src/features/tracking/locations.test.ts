@@ -5,7 +5,9 @@ import { carOnItsWay, pingFrom, waitingOn } from '../../../test/tracking';
 
 const notYetSetOff = { status: 'confirmed', underWayAt: null };
 
-test('an instructor is hidden before setting off, after the end, and from the next learner', async ({ town }) => {
+test('an instructor is hidden before setting off, after the end, and from the next learner', async ({
+  town,
+}) => {
   const provider = await town.instructor({ online: true });
   const { ping, look, moveTo } = await carOnItsWay(town, { provider, ...notYetSetOff });
   const startsAt = plus(town.now(), 2 * HOUR);
@@ -37,7 +39,9 @@ test('an instructor is hidden before setting off, after the end, and from the ne
   expect([await look(), await next.look()]).toEqual([ended, unmoved]);
 });
 
-test("a parked car's every ping ends a wait, though the server's clock stands still", async ({ town }) => {
+test("a parked car's every ping ends a wait, though the server's clock stands still", async ({
+  town,
+}) => {
   const { ping, look } = await carOnItsWay(town);
   const cursors = new Set();
 
@@ -61,10 +65,13 @@ test("only a trip's customer can ask where its car is", async ({ town }) => {
   ).rejects.toMatchObject({ status: 401 });
 });
 
-test('a learner is seen by their instructor alone, while they allow it, until the lesson starts', async ({ town }) => {
+test('a learner is seen by their instructor alone, while they allow it, until the lesson starts', async ({
+  town,
+}) => {
   const { params, customer, provider, moveTo } = await carOnItsWay(town);
   const gate = town.place(0.02, 0);
-  const allow = (visible, { api } = customer) => api.setCustomerVisible({ params, body: { visible } });
+  const allow = (visible, { api } = customer) =>
+    api.setCustomerVisible({ params, body: { visible } });
   const look = (query, { api } = provider) => api.getCustomerLocation({ params, query });
 
   expect(await pingFrom(town, customer, gate, 0)).toMatchObject({ reason: 'not_sharing' });

@@ -25,7 +25,8 @@ export const trackingReaction: TripReaction = async (tx, { before, after }) => {
     return;
   }
   // Setting off by mistake, hours early, must not use up the notices of the real pickup.
-  const falseStart = after.status === 'confirmed' && isInTimeToChange(after.startsAt, tx.clock.now());
+  const falseStart =
+    after.status === 'confirmed' && isInTimeToChange(after.startsAt, tx.clock.now());
   if (!isAwaited(before) || falseStart) {
     const expected = await expectedAt(tx, after);
     await restartWait(tx.db, after.id, expected && lateFrom(expected));

@@ -3,7 +3,9 @@ import { expect } from 'vitest';
 import { test } from '../../../test/town';
 import { carOnItsWay, pingFrom } from '../../../test/tracking';
 
-test('"about 2 minutes away" is said once, however often the car crosses the line', async ({ town }) => {
+test('"about 2 minutes away" is said once, however often the car crosses the line', async ({
+  town,
+}) => {
   const { trip, ping, notices } = await carOnItsWay(town);
   await ping(town.place(1.5, 0), 0);
   expect(await notices('nearly_there')).toEqual([]);
@@ -17,7 +19,9 @@ test('"about 2 minutes away" is said once, however often the car crosses the lin
   ]);
 });
 
-test('a learner hears once that the car will be late, as soon as its distance shows it', async ({ town }) => {
+test('a learner hears once that the car will be late, as soon as its distance shows it', async ({
+  town,
+}) => {
   const { trip, ping, notices } = await carOnItsWay(town);
   const elevenMinutesOff = town.place(4, 0);
 
@@ -34,7 +38,9 @@ test('a learner hears once that the car will be late, as soon as its distance sh
   expect(await notices('running_late')).toHaveLength(1);
 });
 
-test('an instructor who has not set off is reported late, and not again when they do', async ({ town }) => {
+test('an instructor who has not set off is reported late, and not again when they do', async ({
+  town,
+}) => {
   const { trip, ping, moveTo, notices } = await carOnItsWay(town, { status: 'confirmed' });
   await town.advanceTo(plus(trip.startsAt, 4 * MINUTE));
   expect(await notices('running_late')).toEqual([]);
@@ -43,7 +49,9 @@ test('an instructor who has not set off is reported late, and not again when the
   await moveTo('en_route');
   await ping(town.place(3, 0));
 
-  expect(await notices('running_late')).toMatchObject([{ body: expect.stringContaining('not set off') }]);
+  expect(await notices('running_late')).toMatchObject([
+    { body: expect.stringContaining('not set off') },
+  ]);
 });
 
 test('an instructor who is waiting at the door is not late', async ({ town }) => {
