@@ -77,18 +77,18 @@ test('an instructor lays out a week and keeps it', async ({ town, phone }) => {
     await tap(page, /^Thursday/);
     await tap(page, 'Private entry');
     await expect(page.getByRole('dialog')).toBeHidden();
-    await fillIn(page, { Title: 'Test with Sam', From: '10:00', Until: '11:30' });
+    await fillIn(page, { Title: 'Mock test', From: '10:00', Until: '11:30' });
     await tap(page, 'Place (optional)');
     await page.getByRole('dialog').getByRole('textbox').fill('driving test');
     await tap(page, /^Driving Test Centre/);
     await save(page);
     await expectOpen(instructor, '2027-01-14').toEqual(['09:00-10:00', '11:30-17:00']);
 
-    await tap(page, /^Test with Sam/);
+    await tap(page, /^Mock test/);
     await fillIn(page, { Date: '2027-01-15' });
     await save(page);
     await expectOpen(instructor, '2027-01-14').toEqual(['09:00-17:00']);
-    await tap(page, /^Test with Sam, Private, Fri/);
+    await tap(page, /^Mock test, Private, Fri/);
     await tap(page, 'Remove entry');
     await tap(page, 'Remove');
     await expectOpen(instructor, '2027-01-15').toEqual(['09:00-17:00']);
@@ -167,23 +167,23 @@ test('an instructor sets terms, answers requests and subscribes to them', async 
   await test.step('one request accepted and one declined', async () => {
     await openTab(page, 'Diary');
     for (const [name, time] of [
-      ['Amira Khan', '10:00'],
-      ['Tom Reed', '18:00'],
+      ['Sample Learner', '10:00'],
+      ['Sample Pupil', '18:00'],
     ]) {
       const { api } = await town.customer({ name });
       const lesson = { start: `2027-01-12T${time}:00Z`, durationMin: 60, pickup: town.place(1, 0) };
       await api.bookLesson({ body: { ...lesson, instructorId: instructor.id } });
     }
-    const [amira, tom] = ['Amira Khan', 'Tom Reed'].map((name) =>
+    const [morning, evening] = ['Sample Learner', 'Sample Pupil'].map((name) =>
       page.getByRole('group', { name }),
     );
-    await expect(amira).toContainText('Answer by Mon 11 Jan, 18:00');
-    await tap(amira, 'Accept');
-    await expect(tom).toContainText('£45.00');
-    await tap(tom, 'Decline');
+    await expect(morning).toContainText('Answer by Mon 11 Jan, 18:00');
+    await tap(morning, 'Accept');
+    await expect(evening).toContainText('£45.00');
+    await tap(evening, 'Decline');
     await tap(page, 'Decline request');
 
-    await expect(page.getByRole('button', { name: /^Amira Khan, Confirmed/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Sample Learner, Confirmed/ })).toBeVisible();
     await expectOpen(instructor, '2027-01-12').toEqual(['09:00-10:00', '11:00-20:00']);
   });
 
@@ -192,7 +192,7 @@ test('an instructor sets terms, answers requests and subscribes to them', async 
     await tap(page, 'Calendar feed');
     await tap(page, 'Make my calendar link');
     const link = await page.getByText(/lessons\.ics$/).textContent();
-    expect(await (await fetch(link)).text()).toContain('Driving lesson: Amira Khan');
+    expect(await (await fetch(link)).text()).toContain('Driving lesson: Sample Learner');
 
     await tap(page, 'Switch the feed off');
     await tap(page.getByRole('dialog'), 'Switch the feed off');

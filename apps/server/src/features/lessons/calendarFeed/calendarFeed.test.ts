@@ -12,11 +12,11 @@ async function feedOf(town, { api }) {
 const summaries = (lines) => lines.filter((line) => line.startsWith('SUMMARY:'));
 
 test("each side's feed has their own lessons, with users' text kept as text", async ({ town }) => {
-  const instructor = await openInstructor(town, { name: 'Ivor' });
-  const learner = await town.customer({ name: 'Lena', language: 'es' });
+  const instructor = await openInstructor(town, { name: 'Sample Instructor' });
+  const learner = await town.customer({ name: 'Sample Learner', language: 'es' });
   await setStatus(instructor, await book(town, instructor, '09:00', { learner }), 'confirmed');
   await setStatus(instructor, await book(town, instructor, '11:00', { learner }), 'declined');
-  await book(town, instructor, '13:00', { learner: await town.customer({ name: 'Omar' }) });
+  await book(town, instructor, '13:00', { learner: await town.customer({ name: 'Sample Pupil' }) });
   await instructor.api.addPrivateEntry({
     body: { ...during('15:00', '16:00'), title: 'Test\nEND:VEVENT' },
   });
@@ -24,11 +24,13 @@ test("each side's feed has their own lessons, with users' text kept as text", as
   const feed = await feedOf(town, instructor);
   expect(feed).toEqual(expect.arrayContaining(['DTSTART:20270112T090000Z', 'STATUS:TENTATIVE']));
   expect(summaries(feed)).toEqual([
-    'SUMMARY:Driving lesson: Lena',
-    'SUMMARY:Requested lesson: Omar',
+    'SUMMARY:Driving lesson: Sample Learner',
+    'SUMMARY:Requested lesson: Sample Pupil',
     'SUMMARY:Test\\nEND:VEVENT',
   ]);
-  expect(summaries(await feedOf(town, learner))).toEqual(['SUMMARY:Clase de conducir: Ivor']);
+  expect(summaries(await feedOf(town, learner))).toEqual([
+    'SUMMARY:Clase de conducir: Sample Instructor',
+  ]);
 });
 
 test('an address is stored only as a hash, and dies when renewed or revoked', async ({ town }) => {
