@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colours } from '@/constants/theme';
+import { DemoStrip } from '@/demo';
 import { accountScreens } from './screens/account';
 import { bookingsScreens } from './screens/bookings';
 import { diaryScreens } from './screens/diary';
@@ -29,6 +30,7 @@ import { OfferWatcher } from './watchers/OfferWatcher';
 function Surroundings({ children }: PropsWithChildren): ReactElement {
   return (
     <BottomSheetModalProvider>
+      <DemoStrip />
       {children}
       <InboxWatcher />
       <LocationSharing />
