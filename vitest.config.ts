@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export const common = {
@@ -16,7 +15,6 @@ const NEED_POSTGRES = 'apps/server/**/*.pg.test.ts';
 export default defineConfig({
   test: {
     ...common,
-    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       { name: 'domain', include: ['packages/domain/src/**/*.test.ts'] },
       {
