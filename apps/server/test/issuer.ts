@@ -1,16 +1,22 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import Fastify from 'fastify';
-import { exportJWK, generateKeyPair, SignJWT } from 'jose';
+import { exportJWK, generateKeyPair, SignJWT, type CryptoKey, type JWTPayload } from 'jose';
 import { sampleRegion } from '../src/region/region';
 import { writeRegionFile } from '../src/region/regionFile';
 import { SAMPLE_FACTS } from '../src/region/sample/plan';
 
+export interface TestIssuer {
+  down: boolean;
+  settings: { clientId: string; url?: string };
+  idToken(claims?: JWTPayload, key?: CryptoKey): Promise<string>;
+}
+
 /** Lends an issuer that publishes its key, and signs whatever claims a test asks for. */
-export async function withIssuer(use) {
+export async function withIssuer(use: (issuer: TestIssuer) => Promise<void>) {
   const { privateKey, publicKey } = await generateKeyPair('RS256');
   const app = Fastify();
-  const issuer = {
+  const issuer: TestIssuer = {
     down: false,
     settings: { clientId: 'our-app' },
     idToken: (claims, key = privateKey) =>
@@ -40,9 +46,9 @@ export async function withIssuer(use) {
 }
 
 /** Writes the two files that `serve` needs, and answers with the options that name them. */
-export async function serveOptions(folder, issuer) {
+export async function serveOptions(folder: string, issuer: TestIssuer, moreSettings = {}) {
   const [region, settings] = [join(folder, 'town.region'), join(folder, 'settings.json')];
   await writeRegionFile(region, { facts: SAMPLE_FACTS, content: (await sampleRegion()).content() });
-  await writeFile(settings, JSON.stringify({ issuer: issuer.settings }));
+  await writeFile(settings, JSON.stringify({ issuer: issuer.settings, ...moreSettings }));
   return ['--region', region, '--settings', settings];
 }

@@ -18,7 +18,7 @@ function programsFolder() {
   const debian = existsSync(DEBIAN) ? readdirSync(DEBIAN).reverse() : [];
   const folder = [
     ...debian.map((version) => join(DEBIAN, version, 'bin')),
-    ...process.env.PATH.split(delimiter),
+    ...(process.env.PATH ?? '').split(delimiter),
   ].find((candidate) => existsSync(join(candidate, 'initdb')));
   if (!folder) throw new Error('These tests need PostgreSQL. On Debian: apt install postgresql');
   return folder;
@@ -29,7 +29,7 @@ export async function startCluster() {
   const programs = programsFolder();
   const cwd = await mkdtemp(join(tmpdir(), 'dlt-postgres-'));
   if (owner) await chown(cwd, owner.uid, owner.gid);
-  const run = (program, ...args) =>
+  const run = (program: string, ...args: string[]) =>
     promisify(execFile)(join(programs, program), ['-D', 'data', ...args], { cwd, ...owner });
 
   const port = await freePort('127.0.0.1', 0);
@@ -49,8 +49,8 @@ export async function startCluster() {
 }
 
 /** A new, empty database on the server at `serverUrl`. */
-export async function createDatabase(serverUrl) {
-  async function administer(statement) {
+export async function createDatabase(serverUrl: string) {
+  async function administer(statement: string) {
     const client = new pg.Client(serverUrl);
     await client.connect();
     await client.query(statement).finally(() => client.end());
