@@ -40,6 +40,9 @@ test('a custom ride keeps what was typed over a reload, and can be cancelled', a
   await tap(page, 'Cancel');
   await tap(page, 'Cancel ride');
   await sees(page, 'This ride was cancelled');
+  await tap(page, 'Done');
+  await sees(page, 'No upcoming bookings');
+  await expect(button(page, /^Get a ride/)).toBeInViewport({ ratio: 1 });
 });
 
 test('a ride comes through a lost signal, a driver who cancels and a locked code', async ({

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Column } from '@/components/Layout';
 import { SheetBackground, SheetHandle } from '@/components/Sheet';
 import { MapCover } from '@/components/TownMap';
@@ -10,6 +10,9 @@ import { useSize } from '@/hooks/useSize';
 const HANDLE_HEIGHT = 16;
 /** What still shows of a sheet that has been pulled down. */
 const LOWERED_HEIGHT = 76;
+/** On a short screen the map gives way, down to a strip, so that the sheet can be read. */
+const ROOMY_SHEET = 290;
+const SMALLEST_MAP = 140;
 
 interface MapWithSheetProps {
   /** A TownMap, or a small component that draws one. */
@@ -30,17 +33,26 @@ export function MapWithSheet({
   const [stage, measureStage] = useSize();
   const [content, measureContent] = useSize();
   const [lowered, setLowered] = useState(false);
+  const [hidden, setHidden] = useState(false);
 
-  const greatest = (stage?.height ?? 0) * share;
+  // In a browser a screen behind another has no height, and a sheet left there loses its place.
+  function onStageLayout(event: LayoutChangeEvent): void {
+    measureStage(event);
+    setHidden(event.nativeEvent.layout.height === 0);
+    if (hidden) setLowered(false);
+  }
+
+  const room = stage?.height ?? 0;
+  const greatest = Math.max(room * share, Math.min(ROOMY_SHEET, room - SMALLEST_MAP));
   const wanted = (content?.height ?? greatest / 2) + HANDLE_HEIGHT;
   const raisedHeight = Math.ceil(Math.min(greatest, wanted));
   const loweredHeight = Math.min(LOWERED_HEIGHT, raisedHeight / 2);
 
   return (
     <>
-      <View testID="map-stage" style={styles.stage} onLayout={measureStage}>
+      <View testID="map-stage" style={styles.stage} onLayout={onStageLayout}>
         <MapCover value={lowered ? loweredHeight : raisedHeight}>{map}</MapCover>
-        {stage && (
+        {stage && !hidden && (
           <BottomSheet
             index={1}
             snapPoints={[loweredHeight, raisedHeight]}

@@ -19,10 +19,10 @@ function enclosing(points: Point[], paddingKm: number): Bounds {
   };
 }
 
-/** A frame that holds every point, and reaches at least `reachKm` from its middle. */
-export function frameAround(points: Point[], reachKm: number): Bounds {
+/** A frame that holds every point, and is no closer than about `acrossKm` from side to side. */
+export function frameAround(points: Point[], acrossKm: number): Bounds {
   const spreadKm = diagonalKm(enclosing(points, 0));
-  return enclosing(points, Math.max(spreadKm * SLACK, reachKm - spreadKm / 2));
+  return enclosing(points, Math.max(spreadKm * SLACK, (acrossKm - spreadKm) / 2));
 }
 
 /** Whether the camera can stay as it is, so that most pings move the car and not the map. */

@@ -60,8 +60,13 @@ export function TownMap({
 
   const car = useTurnedCar(fix);
   const points = fit ?? everythingIn(features, car);
-  const frame = useFrame(points.length ? points : [region.centre], onAim !== undefined);
-  const margin = Math.round(Math.min(MARGIN, Math.max(0, (size?.height ?? 0) - covered) / 3.5));
+  const showing = size ? Math.max(0, Math.min(size.width, size.height - covered)) : 0;
+  const margin = Math.round(Math.min(MARGIN, showing / 3.5));
+  const frame = useFrame(
+    points.length ? points : [region.centre],
+    showing - 2 * margin,
+    onAim !== undefined,
+  );
   const scene: Scene = {
     ...features,
     region,

@@ -22,7 +22,10 @@ export interface TurnedCar extends Point {
   angle: number;
 }
 
-/** Everything that a map draws. It is plain data, so that it can be posted to a web view. */
+/**
+ * Everything that a map draws, as plain data. Installed apps post it to the server's newest map
+ * page, so its fields can be added to but not changed.
+ */
 export interface Scene extends Features {
   region: RegionInfo;
   label: string;

@@ -31,7 +31,7 @@ export const places: typeof en.places = {
       'Esto está fuera de {{region}} y no tenemos su dirección. Tu conductor recibirá el punto.',
   },
   pickups: {
-    title: 'Preferencias de recogida',
+    title: 'Mis recogidas',
     intro: 'Guarda los lugares donde te recogen, cada uno con una nota para encontrarte.',
     kind: { home: 'Casa', school: 'Centro de estudios' },
     add: { home: 'Añadir casa', school: 'Añadir centro de estudios', custom: 'Añadir un lugar' },

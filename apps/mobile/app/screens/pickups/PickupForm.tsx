@@ -5,7 +5,6 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, GlyphButton } from '@/components/Button';
-import { Chip } from '@/components/Chip';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { PlaceField } from '@/components/Form/PlaceField';
 import { TextField } from '@/components/Form/TextField';
@@ -85,11 +84,11 @@ export function PickupForm({
             pins={[{ kind: 'pickup', point: place.value }]}
             style={styles.map}
           />
-          <Chip
+          <Button
+            variant="quiet"
             icon="move-outline"
             label={t('places.movePin')}
             onPress={() => setAsking('pin')}
-            style={styles.move}
           />
           <PlacePicker
             open={asking === 'pin'}
@@ -130,6 +129,6 @@ export function PickupForm({
 }
 
 const styles = StyleSheet.create({
-  map: { height: 220, borderRadius: radii.card },
-  move: { position: 'absolute', top: 8, right: 8 },
+  // A drag across it scrolls the form.
+  map: { pointerEvents: 'none', height: 180, borderRadius: radii.card },
 });

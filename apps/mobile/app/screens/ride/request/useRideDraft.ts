@@ -2,7 +2,7 @@ import type { Place } from '@dlt/domain/contract/values';
 import { MINUTE } from '@dlt/domain/time';
 import { useState } from 'react';
 import { serverNow } from '@/config/serverClock';
-import { useMyPlace } from '@/hooks/useMyPlace';
+import { supersedes, useMyPlace, type Here } from '@/hooks/useMyPlace';
 import { useRemembered } from '@/hooks/useRemembered';
 import type { RideOrder } from '../useRequestRide';
 
@@ -37,15 +37,15 @@ export function useRideDraft(start?: Choices): RideDraft {
     return resumes ? kept.choices : (start ?? {});
   });
 
-  // Only a clearly better fix replaces the first, so that the pickup and the fares hold still.
-  const { place, roughMetres, locating, isOutOfTown } = useMyPlace();
-  const [here, setHere] = useState<{ place: Place; roughMetres?: number }>();
-  if (place && (!here || (here.roughMetres && !roughMetres))) setHere({ place, roughMetres });
+  // The pickup and the fares hold still while the position only wobbles.
+  const { locating, isOutOfTown, ...latest } = useMyPlace();
+  const [here, setHere] = useState<Here>({});
+  if (supersedes(latest, here)) setHere(latest);
 
   return {
     carClass: 'economy',
     ...choices,
-    ...(!choices.pickup && { pickup: here?.place, roughMetres: here?.roughMetres }),
+    ...(!choices.pickup && { pickup: here.place, roughMetres: here.roughMetres }),
     note: choices.note ?? choices.placeNote,
     locating,
     isOutOfTown,

@@ -2,6 +2,7 @@ import type { Trip } from '@dlt/domain/contract/trips';
 import { mayMove } from '@dlt/domain/lifecycle';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/Button';
 import { CancelTripSheet } from '@/components/CancelTripSheet';
 import { CashLine } from '@/components/CashLine';
@@ -26,6 +27,10 @@ import { useLive } from './useLive';
 /** The car matters most here, so the sheet leaves it half of the screen. */
 const SHEET_SHARE = 0.5;
 
+/** On a screen narrower than this, the three actions fit one row only without their icons. */
+const NARROW = 370;
+const TIGHT = { icon: undefined, style: { paddingHorizontal: 6 } };
+
 export function LiveTrip({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -47,9 +52,9 @@ export function LiveTrip({ trip }: { trip: Trip }): ReactNode {
         share={SHEET_SHARE}
       >
         <Progress trip={trip} />
-        <PickupCode trip={trip} />
         {trip.provider && <Rule />}
         <ProviderCard provider={trip.provider} />
+        <PickupCode trip={trip} />
         <SeeMeSwitch trip={trip} />
         <Rule />
         <Itinerary from={trip.pickup} to={lastStopOf(trip)} />
@@ -70,14 +75,21 @@ export function LiveTrip({ trip }: { trip: Trip }): ReactNode {
 function Actions({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const [cancelling, setCancelling] = useState(false);
+  const fit = useWindowDimensions().width < NARROW && TIGHT;
   const phone = trip.provider?.phone;
 
   return (
     <Row wrap>
       {phone ? (
-        <Button grow icon="call-outline" label={t('tracking.call')} onPress={() => dial(phone)} />
+        <Button
+          grow
+          icon="call-outline"
+          label={t('tracking.call')}
+          onPress={() => dial(phone)}
+          {...fit}
+        />
       ) : null}
-      <ShareTrip grow tripId={trip.id} />
+      <ShareTrip grow tripId={trip.id} {...fit} />
       {mayMove(trip, 'cancelled', 'customer') && (
         <>
           <Button
