@@ -1,4 +1,3 @@
-import type { Place } from '@dlt/domain/contract/values';
 import { MINUTE } from '@dlt/domain/time';
 import { useState } from 'react';
 import { serverNow } from '@/config/serverClock';
