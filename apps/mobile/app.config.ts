@@ -25,7 +25,13 @@ const config: ExpoConfig = {
       backgroundColor: '#3FE9DB',
     },
   },
-  web: { output: 'single', favicon: './assets/icon.png' },
+  web: {
+    output: 'single',
+    favicon: './assets/icon.png',
+    description: 'Book a taxi or a driving lesson, and watch the car come.',
+    // The browser's bar continues the app's white title bar.
+    themeColor: '#FFFFFF',
+  },
   // The server's own routes take the root.
   experiments: { baseUrl: '/app' },
   extra: { apiUrl: process.env.API_URL, hasAndroidMapsKey: Boolean(androidMapsKey) },

@@ -1,3 +1,4 @@
+import '@/config/zod';
 import '@/device/intl';
 import '@/device/backgroundTasks';
 import { registerRootComponent } from 'expo';

@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
@@ -8,8 +7,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Banners } from '@/components/Banner';
 import { watchConnection } from '@/config/connection';
 import { loadSession, session } from '@/config/session';
-import { fontFiles } from '@/constants/fontFiles';
 import { useObservable } from '@/hooks/useObservable';
+import { useTypeface } from '@/hooks/useTypeface';
 import { AccountStore } from '@/store/AccountStore';
 import { SignInScreen } from './screens/account/SignInScreen';
 import { SignedIn } from './SignedIn';
@@ -25,9 +24,9 @@ function restoreSession(): () => void {
 }
 
 export function App(): ReactNode {
-  const [fontsLoaded, fontsFailed] = useFonts(fontFiles);
+  const hasTypeface = useTypeface();
   const current = useObservable(session);
-  const ready = (fontsLoaded || fontsFailed !== null) && current !== undefined;
+  const ready = hasTypeface && current !== undefined;
 
   useEffect(() => restoreSession(), []);
   useEffect(() => watchConnection(), []);

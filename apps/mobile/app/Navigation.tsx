@@ -82,7 +82,9 @@ export function Navigation(): ReactNode {
     <Container
       theme={theme}
       linking={linking}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      documentTitle={{
+        formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
+      }}
     />
   );
 }

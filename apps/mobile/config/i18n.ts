@@ -2,6 +2,7 @@ import { preferredLanguage, type Language } from '@dlt/domain/language';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { setPageLanguage } from '@/device/page';
 import * as en from '@/locales/en';
 import * as es from '@/locales/es';
 
@@ -14,6 +15,7 @@ declare module 'i18next' {
 export const phoneLanguage = preferredLanguage(getLocales().map(({ languageTag }) => languageTag));
 
 export const i18n = createInstance();
+i18n.on('languageChanged', setPageLanguage);
 
 void i18n.use(initReactI18next).init({
   lng: phoneLanguage,

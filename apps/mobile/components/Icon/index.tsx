@@ -1,8 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { colours } from '@/constants/theme';
+import { Glyph } from './Glyph';
+import type glyphs from './glyphs.json';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** To use another of the Ionicons, run `npm run icons -- NAME`. */
+export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;
@@ -12,5 +14,5 @@ interface IconProps {
 
 /** A picture beside words. The words, or the button around it, carry the meaning. */
 export function Icon({ name, size = 24, colour = colours.ink }: IconProps): ReactNode {
-  return <Ionicons aria-hidden name={name} size={size} color={colour} />;
+  return <Glyph aria-hidden name={name} size={size} color={colour} />;
 }

@@ -13,6 +13,9 @@ interface PillProps<Value> extends ChoiceProps<Value> {
   disabled?: boolean;
 }
 
+/** The header has no room for its labels to grow further. */
+const COMPACT_SCALE = 1.1;
+
 /** Labels side by side, with a black part that slides under the chosen one. */
 export function Pill<Value>({
   label,
@@ -47,7 +50,7 @@ export function Pill<Value>({
             size={compact ? 'caption' : 'small'}
             weight="semibold"
             tone={index === chosen ? 'inverse' : 'ink'}
-            maxFontSizeMultiplier={compact ? 1.1 : undefined}
+            maxFontSizeMultiplier={compact ? COMPACT_SCALE : undefined}
           >
             {option.label}
           </Text>
@@ -80,5 +83,5 @@ const styles = StyleSheet.create({
     backgroundColor: colours.ink,
   },
   part: { flex: 1, paddingHorizontal: 4 },
-  compactPart: { width: scalable(58) },
+  compactPart: { width: scalable(58, COMPACT_SCALE) },
 });

@@ -1,4 +1,5 @@
-import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/components/Layout';
@@ -28,6 +29,8 @@ export function Screen({
 }: PropsWithChildren<ScreenProps>): ReactNode {
   const insets = useSafeAreaInsets();
   const tab = use(TabAccessories);
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.setOptions({ title: titleBar.title }), [navigation, titleBar.title]);
   const frame = {
     maxWidth: columnWidths[wide ? 'wide' : 'phone'],
     paddingTop: insets.top,

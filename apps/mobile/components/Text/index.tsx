@@ -38,8 +38,8 @@ export function Text({
         {
           color: tones[tone],
           fontFamily: fonts[weight],
-          fontSize: scalable(textSizes[size]),
-          lineHeight: scalable(textSizes[size] * 1.25),
+          fontSize: scalable(textSizes[size], props.maxFontSizeMultiplier),
+          lineHeight: scalable(textSizes[size] * 1.25, props.maxFontSizeMultiplier),
           flexShrink: 1,
           minWidth: 0,
         },

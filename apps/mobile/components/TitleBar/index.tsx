@@ -23,6 +23,7 @@ export function TitleBar({ title, left, right }: TitleBarProps): ReactNode {
         size="heading"
         weight="medium"
         numberOfLines={2}
+        maxFontSizeMultiplier={rightWidth > TOUCH_TARGET ? 1.2 : 1.5}
         style={styles.title}
       >
         {title}

@@ -1,13 +1,16 @@
 import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import logo from '@/assets/splash.png';
+import { StyleSheet } from 'react-native';
+import mark from '@/assets/mark.png';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Heading } from '@/components/Text';
+import { accentGradient, radii } from '@/constants/theme';
 import { resumeSignIn, signIn } from '@/device/signIn';
 
 type Progress = 'busy' | 'idle' | 'failed';
@@ -46,11 +49,9 @@ export function SignInScreen(): ReactNode {
       }
     >
       <Column gap={24} justify="center" style={{ flexGrow: 1, paddingHorizontal: 8 }}>
-        <Image
-          source={logo}
-          accessibilityLabel=""
-          style={{ width: 112, height: 112, alignSelf: 'center' }}
-        />
+        <LinearGradient {...accentGradient} end={{ x: 1, y: 1 }} style={styles.logo}>
+          <Image source={mark} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+        </LinearGradient>
         <Heading centred size="display" weight="bold">
           {t('shell.signIn.headline')}
         </Heading>
@@ -64,3 +65,7 @@ export function SignInScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  logo: { width: 112, height: 112, alignSelf: 'center', borderRadius: radii.pill },
+});

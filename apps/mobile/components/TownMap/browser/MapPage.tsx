@@ -1,6 +1,5 @@
-import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
-import { fontFiles } from '@/constants/fontFiles';
+import { useTypeface } from '@/hooks/useTypeface';
 import type { PageMessage, Scene } from '../scene';
 import { Surface } from '../Surface';
 
@@ -19,7 +18,7 @@ const tellHost = (message: PageMessage): void =>
 
 /** The page that a phone's web view shows. It has no session, and draws the scenes posted to it. */
 export function MapPage(): ReactNode {
-  const [fontsLoaded, fontsFailed] = useFonts(fontFiles);
+  const hasTypeface = useTypeface();
   const [scene, setScene] = useState<Scene>();
 
   useEffect(() => {
@@ -29,5 +28,5 @@ export function MapPage(): ReactNode {
     return () => document.removeEventListener('message', draw);
   }, []);
 
-  return scene && (fontsLoaded || fontsFailed) && <Surface scene={scene} onEvent={tellHost} />;
+  return scene && hasTypeface && <Surface scene={scene} onEvent={tellHost} />;
 }

@@ -2,11 +2,18 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { fonts } from './theme';
+import { useFonts } from 'expo-font';
+import { fonts } from '@/constants/theme';
 
-export const fontFiles = {
+const FILES = {
   [fonts.regular]: Inter_400Regular,
   [fonts.medium]: Inter_500Medium,
   [fonts.semibold]: Inter_600SemiBold,
   [fonts.bold]: Inter_700Bold,
 };
+
+/** True once the fonts have loaded, or failed to. */
+export function useTypeface(): boolean {
+  const [loaded, failure] = useFonts(FILES);
+  return loaded || failure !== null;
+}
