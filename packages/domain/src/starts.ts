@@ -5,7 +5,7 @@ import { MINUTE } from './time';
 import { travelMinutes, type Commitment, type Route } from './travel';
 
 // Every zone's offset is a whole number of quarter hours, so UTC's quarters are everyone's.
-const START_STEP = 15 * MINUTE;
+export const START_STEP = 15 * MINUTE;
 
 const NEARBY_DRIVE_MIN = 5;
 const NEARBY_WAIT_MIN = 30;
