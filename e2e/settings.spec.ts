@@ -29,7 +29,7 @@ test('settings are saved to the account, and signing out clears the device', asy
   await tap(page, 'Cerrar sesión');
   await tap(page.getByRole('dialog'), 'Cerrar sesión');
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
-  await expect(person.api.getMe()).rejects.toThrow('401');
+  await expect(person.api.getMe()).rejects.toMatchObject({ status: 401 });
   await expect
     .poll(() => page.evaluate(() => JSON.stringify([localStorage, sessionStorage])))
     .not.toContain(person.id);
