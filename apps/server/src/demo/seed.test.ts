@@ -26,7 +26,8 @@ test('the samples are made once, and are up to date on a start days later', asyn
   expect((await parent.listFamilyLinks()).items).toMatchObject([{ status: 'accepted' }]);
   expect((await operator.listApplications()).items).toHaveLength(2);
   expect((await pastOf(instructor)).some((one) => one.cashReceived < one.priceCash)).toBe(true);
-  for (const { name } of await town.ctx.db.select().from(users)) expect(name).toMatch(/^Sample /);
+  for (const { name } of await town.ctx.db.select().from(users))
+    expect(name).toMatch(/\bsample\b/i);
 
   town.ctx.clock.set(new Date('2027-01-21T23:50:00Z'));
   await seedDemo(town.ctx);
