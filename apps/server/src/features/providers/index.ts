@@ -9,7 +9,7 @@ import { decide } from './review/decide';
 import { fileOn } from './review/file';
 import { selectDecisions, selectProviders, selectQueue } from './review/lists';
 import { todayIn } from './standing';
-import { receivePhoto } from './uploads/image';
+import { receivePhoto } from './uploads/receive';
 import { selectVisiblePhoto } from './uploads/queries';
 import { purgeUnusedUploads, storePhoto } from './uploads/service';
 

@@ -1,12 +1,9 @@
 import { PHOTO_SIDE_PX } from '@dlt/domain/contract/providers';
-import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
-import { damagedImage, fileMissing, fileTooLarge, notAnImage, tooManyPixels } from './refusals';
+import { damagedImage, notAnImage, tooManyPixels } from './refusals';
 
-const MAX_MEGABYTES = 10;
 const MAX_MEGAPIXELS = 50;
-const LIMITS = { fileSize: MAX_MEGABYTES * 2 ** 20, files: 1, fields: 10, fieldSize: 1024 };
 
 /** How a JPEG, a PNG and a WebP begin. No other format gets as far as a decoder. */
 const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
@@ -14,24 +11,12 @@ const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 /** Decoding the largest photo allowed can take 250 MB. */
 const oneAtATime = pLimit(1);
 
-async function receiveFile(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const part = await request.file({ limits: LIMITS });
-    if (part?.fieldname === 'file') return await part.toBuffer();
-  } catch (error) {
-    const { RequestFileTooLargeError } = request.server.multipartErrors;
-    if (error instanceof RequestFileTooLargeError) throw fileTooLarge(MAX_MEGABYTES);
-  }
-  throw fileMissing();
-}
-
 function refuseAsDamaged(): never {
   throw damagedImage();
 }
 
-/** The request's photo as an upright JPEG with no metadata, and so with no location. */
-export async function receivePhoto(request: FastifyRequest): Promise<Buffer> {
-  const file = await receiveFile(request);
+/** The photo as an upright JPEG with no metadata, and so with no location. */
+export async function cleanPhoto(file: Buffer): Promise<Buffer> {
   if (!SIGNATURES.test(file.toString('hex', 0, 12))) throw notAnImage();
 
   const image = sharp(file, { autoOrient: true, failOn: 'error', limitInputPixels: false });

@@ -13,6 +13,12 @@ export const fileTooLarge = (megabytes: number): Refusal =>
     es: `Esa foto ocupa más de ${megabytes} MB. Elige una más pequeña.`,
   });
 
+export const tooManyUploads = (limit: number): Refusal =>
+  new Refusal(429, 'too_many_uploads', {
+    en: `Up to ${limit} photos can be sent at once. Wait a moment and try again.`,
+    es: `Se pueden enviar hasta ${limit} fotos a la vez. Espera un momento e inténtalo de nuevo.`,
+  });
+
 export const tooManyPixels = (megapixels: number): Refusal =>
   new Refusal(413, 'too_many_pixels', {
     en: `That photo is over ${megapixels} megapixels. Choose a smaller one.`,
