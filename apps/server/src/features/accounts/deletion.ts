@@ -1,7 +1,11 @@
 import { ACTIVE } from '@dlt/domain/statuses';
+import { lockUser } from '../../db/locks';
+import type { TripRow } from '../../db/schema/trips';
 import type { Actor } from '../../http/gate';
 import { Refusal } from '../../http/refusal';
 import { transaction, wakeAfterCommit, type Context, type Tx } from '../../runtime/context';
+import { lockWeeklyHours } from '../availability/hoursQueries';
+import { lockProvider } from '../providers/queries';
 import { presenceChanged } from '../rides/presence';
 import { cancelFutureLessons } from '../trips/cancelFuture';
 import {
@@ -10,11 +14,12 @@ import {
   deleteAccountRow,
   deleteLinksOf,
   deleteNoticesAbout,
-  lockUnfinishedTrips,
+  lockAccount,
+  lockTripsOf,
   sealUser,
 } from './deletionQueries';
 import { comparablePhone } from './phone';
-import type { UserRow } from './queries';
+import { selectUser, type UserRow } from './queries';
 
 const tripActive = (): Refusal =>
   new Refusal(409, 'trip_active', {
@@ -22,13 +27,24 @@ const tripActive = (): Refusal =>
     es: 'Tienes un viaje activo. Podrás eliminar tu cuenta cuando haya terminado.',
   });
 
-async function eraseFromOthersRecords(tx: Tx, { id, phone }: UserRow): Promise<void> {
-  // Before the cancellations, whose notices name nobody and must stay.
-  for (const inbox of await deleteNoticesAbout(tx.db, id)) wakeAfterCommit(tx, `inbox:${inbox}`);
+/** Takes the locks in the order that every transaction keeps. No trip of theirs can start after it. */
+async function lockAllOf({ db }: Tx, id: string): Promise<Pick<TripRow, 'status'>[]> {
+  await lockAccount(db, id);
+  await lockTripsOf(db, id);
+  await lockUser(db, id);
+  await lockWeeklyHours(db, id);
+  await lockProvider(db, id);
+  // Again, in case one was booked in between.
+  return lockTripsOf(db, id);
+}
 
+async function eraseFromOthersRecords(tx: Tx, { id, phone }: UserRow): Promise<void> {
   const linkIds = await deleteLinksOf(tx.db, id, comparablePhone(phone, tx.region.country));
   for (const linkId of linkIds) wakeAfterCommit(tx, `family-link:${linkId}`);
+  await sealUser(tx.db, id);
 
+  // Before the cancellations, whose notices name nobody and must stay.
+  for (const inbox of await deleteNoticesAbout(tx.db, id)) wakeAfterCommit(tx, `inbox:${inbox}`);
   await cancelFutureLessons(tx, id, 'account_deleted');
   await anonymiseTrips(tx.db, id);
   await blankReplaysQuoting(tx.db, [id, ...linkIds]);
@@ -36,13 +52,11 @@ async function eraseFromOthersRecords(tx: Tx, { id, phone }: UserRow): Promise<v
 
 export function deleteAccount(ctx: Context, actor: Actor): Promise<void> {
   return transaction(ctx, async (tx) => {
-    // Trips are locked before people, and read again in case one was booked in between.
-    await lockUnfinishedTrips(tx.db, actor.id);
-    const user = await sealUser(tx.db, actor.id);
-    const unfinished = await lockUnfinishedTrips(tx.db, actor.id);
-    if (unfinished.some((trip) => ACTIVE.includes(trip.status))) throw tripActive();
+    const trips = await lockAllOf(tx, actor.id);
+    if (trips.some((trip) => ACTIVE.includes(trip.status))) throw tripActive();
 
     if (actor.providerKind) await presenceChanged(tx, actor.id, false);
+    const user = await selectUser(tx.db, actor.id);
     if (user) await eraseFromOthersRecords(tx, user);
     await deleteAccountRow(tx.db, actor.id);
   });

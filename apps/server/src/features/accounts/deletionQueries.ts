@@ -1,26 +1,33 @@
-import { UNFINISHED } from '@dlt/domain/statuses';
 import { and, eq, inArray, like, or } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { accounts, replays, users } from '../../db/schema/accounts';
-import { isOneOf } from '../../db/schema/columns';
 import { familyLinks } from '../../db/schema/family';
 import { notifications } from '../../db/schema/notifications';
 import { ratings, trips, type TripRow } from '../../db/schema/trips';
 import { notFound } from '../../http/refusal';
-import { involving, lockTrips } from '../trips/queries';
-import type { UserRow } from './queries';
+import { involving } from '../trips/queries';
 
 const tripIdsOf = (db: Db, userId: string) =>
   db.select({ id: trips.id }).from(trips).where(involving(userId));
 
-export function lockUnfinishedTrips(db: Db, userId: string): Promise<TripRow[]> {
-  return lockTrips(db, and(involving(userId), isOneOf(trips.status, UNFINISHED)));
+/** A request with an Idempotency-Key holds this row, through its stored reply, before any other. */
+export async function lockAccount(db: Db, id: string): Promise<void> {
+  await db.select({ id: accounts.id }).from(accounts).where(eq(accounts.id, id)).for('update');
+}
+
+/** Finished ones too, which can still be rated or have their cash recorded. */
+export async function lockTripsOf(db: Db, userId: string): Promise<Pick<TripRow, 'status'>[]> {
+  return db
+    .select({ status: trips.status })
+    .from(trips)
+    .where(involving(userId))
+    .orderBy(trips.id)
+    .for('no key update');
 }
 
 /** Stronger than `lockUser`: it also holds back every new row that would name this person. */
-export async function sealUser(db: Db, id: string): Promise<UserRow | undefined> {
-  const [user] = await db.select().from(users).where(eq(users.id, id)).for('update');
-  return user;
+export async function sealUser(db: Db, id: string): Promise<void> {
+  await db.select({ id: users.id }).from(users).where(eq(users.id, id)).for('update');
 }
 
 /** Trips keep their dates, class, amounts and stars, so that the other side's totals stand. */

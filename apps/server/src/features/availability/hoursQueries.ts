@@ -20,6 +20,14 @@ export async function selectWeeklyHours(db: Db, instructorId: string): Promise<W
   return row?.hours ?? [];
 }
 
+export async function lockWeeklyHours(db: Db, instructorId: string): Promise<void> {
+  await db
+    .select()
+    .from(weeklyHours)
+    .where(eq(weeklyHours.instructorId, instructorId))
+    .for('no key update');
+}
+
 export async function saveWeeklyHours(db: Db, row: typeof weeklyHours.$inferInsert): Promise<void> {
   await db
     .insert(weeklyHours)

@@ -5,6 +5,7 @@ import {
   wholeDays,
   type WeeklyWindow,
 } from '@dlt/domain/openTime';
+import { lockUser } from '../../db/locks';
 import { weeklyHours } from '../../db/schema/availability';
 import type { Actor } from '../../http/gate';
 import { transaction, type Context, type Tx } from '../../runtime/context';
@@ -30,7 +31,10 @@ async function layOut(
 }
 
 export function setWeeklyHours(ctx: Context, actor: Actor, hours: WeeklyWindow[]): Promise<void> {
-  return transaction(ctx, (tx) => layOut(tx, actor.id, hours, todayIn(tx)));
+  return transaction(ctx, async (tx) => {
+    await lockUser(tx.db, actor.id);
+    await layOut(tx, actor.id, hours, todayIn(tx));
+  });
 }
 
 export const rollWeeklyHours = deadline(

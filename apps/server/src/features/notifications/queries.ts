@@ -41,12 +41,17 @@ export async function updateRead(db: Db, userId: string, ids?: string[]): Promis
     .where(and(unreadBy(userId), ids && inArray(notifications.id, ids)));
 }
 
+/** Passes over someone who is being deleted, so that a notice to them fails nobody else's request. */
 export async function selectRecipient(
   db: Db,
   userId: string,
 ): Promise<Pick<Preferences, 'language' | 'mutedTopics'> | undefined> {
   const { language, mutedTopics } = users;
-  const [user] = await db.select({ language, mutedTopics }).from(users).where(eq(users.id, userId));
+  const [user] = await db
+    .select({ language, mutedTopics })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('key share', { skipLocked: true });
   return user;
 }
 

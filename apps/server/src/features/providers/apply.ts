@@ -4,12 +4,13 @@ import { areSame, credentialsFrom } from '@dlt/domain/verification';
 import { lockUser } from '../../db/locks';
 import type { ApplicationRow } from '../../db/schema/providers';
 import type { Actor } from '../../http/gate';
+import { found } from '../../http/refusal';
 import { transaction, type Context, type Tx } from '../../runtime/context';
+import { selectUser } from '../accounts/queries';
 import { myProfile, requirePayablePrices, type Profile } from './profile';
 import {
   deleteApplication,
   lockProvider,
-  selectUserName,
   updateProvider,
   upsertApplication,
   upsertCredentials,
@@ -60,7 +61,7 @@ export function apply(
     const established = provider && wasEverVerified(provider);
     if (established && provider.kind !== form.kind) throw oneRoleOnly();
 
-    const sent = credentialsFrom(form, await selectUserName(db, actor.id));
+    const sent = credentialsFrom(form, found(await selectUser(db, actor.id)).name);
     const lapsed = firstLapsed(sent, todayIn(tx));
     if (lapsed) throw alreadyExpired(tx.region, lapsed);
     await requireOwnPhotos(db, actor.id, sent.photos);

@@ -2,7 +2,6 @@ import type { Credentials, ProviderKind } from '@dlt/domain/contract/providers';
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { onlyRow } from '../../db/rows';
-import { users } from '../../db/schema/accounts';
 import {
   applications,
   providers,
@@ -45,11 +44,6 @@ export async function lockProvider(db: Db, userId: string): Promise<ProviderReco
     .where(eq(providers.userId, userId))
     .for('no key update');
   return selectProvider(db, userId);
-}
-
-export async function selectUserName(db: Db, userId: string): Promise<string> {
-  return onlyRow(await db.select({ name: users.name }).from(users).where(eq(users.id, userId)))
-    .name;
 }
 
 export async function updateProvider(

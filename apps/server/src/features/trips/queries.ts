@@ -40,7 +40,7 @@ export function lockFutureLessons(db: Db, userId: string): Promise<TripRow[]> {
   return lockTrips(db, and(involving(userId), isOneOf(trips.status, ['requested', 'confirmed'])));
 }
 
-export async function lockTrips(db: Db, which: SQL | undefined): Promise<TripRow[]> {
+async function lockTrips(db: Db, which: SQL | undefined): Promise<TripRow[]> {
   return db.select().from(trips).where(which).orderBy(trips.id).for('no key update');
 }
 
