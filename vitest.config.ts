@@ -11,6 +11,7 @@ export const common = {
 };
 
 const NEED_POSTGRES = 'apps/server/**/*.pg.test.ts';
+const FAULTS = 'apps/server/test/faults/*.test.ts';
 
 export default defineConfig({
   test: {
@@ -20,9 +21,10 @@ export default defineConfig({
       {
         name: 'server',
         include: ['apps/server/{src,test}/**/*.test.ts'],
-        exclude: [NEED_POSTGRES],
+        exclude: [NEED_POSTGRES, FAULTS],
       },
       { name: 'postgres', include: [NEED_POSTGRES] },
+      { name: 'faults', include: [FAULTS], testTimeout: 3_600_000 },
       { name: 'release', include: ['release/*.test.ts'], testTimeout: 900_000 },
     ].map((test) => ({ extends: true, test })),
   },

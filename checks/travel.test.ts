@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { expect } from 'vitest';
 import { book, openInstructor, timesFor } from '../apps/server/test/diaries';
-import { withFolder } from '../apps/server/test/machine';
+import { withFolder } from '../apps/server/test/folder';
 import { test as base } from '../apps/server/test/town';
 import { importRegion } from '../apps/server/src/region/import';
 import { loadRegion } from '../apps/server/src/region/region';

@@ -24,11 +24,7 @@ export class Town {
   }
 
   advance(milliseconds) {
-    return this.request({
-      method: 'POST',
-      url: '/stand-in/clock',
-      body: { advanceSeconds: milliseconds / 1000 },
-    });
+    return this.server.advance(milliseconds);
   }
 
   /** A place so many km north and east of the centre. */

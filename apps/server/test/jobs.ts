@@ -41,7 +41,7 @@ export const seenBy = (person, { id }) => person.api.getTrip({ params: { id } })
 /** Newest first. */
 export const inboxOf = async (person) => (await person.api.listNotifications()).items;
 
-async function stepTo(provider, trip, status) {
+export async function stepTo(provider, trip, status) {
   while (trip.status !== status)
     trip = await move(provider, trip, nextStatus(trip), { fareCash: trip.fareEstimate });
   return trip;

@@ -1,16 +1,8 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { test as base } from 'vitest';
+import { withFolder } from './folder';
 import { withIssuer } from './issuer';
 import { createDatabase, startCluster } from './postgres';
 import { startServer } from './processes';
-
-export async function withFolder(use) {
-  const folder = await mkdtemp(join(tmpdir(), 'dlt-test-'));
-  await use(folder);
-  await rm(folder, { recursive: true, maxRetries: 5 });
-}
 
 /** For tests with real files and processes. Those that use PostgreSQL are named *.pg.test.ts. */
 export const test = base.extend({

@@ -52,6 +52,12 @@ class ServerProcess {
     return post('/auth/session', await post('/stand-in/identity', { subject, operator }));
   }
 
+  /** On a stand-in: moves the clock, with every timer on the way. */
+  advance(milliseconds) {
+    const body = { advanceSeconds: milliseconds / 1000 };
+    return this.request({ method: 'POST', url: '/stand-in/clock', body });
+  }
+
   /** Answers with `{code, stdout, stderr}`. SIGKILL makes it a crash. */
   stop(signal = 'SIGTERM') {
     this.child.kill(signal);

@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { expect } from 'vitest';
-import { withFolder } from '../../test/machine';
+import { withFolder } from '../../test/folder';
 import { test as base } from '../../test/town';
 import { serveWebApp } from './webApp';
 

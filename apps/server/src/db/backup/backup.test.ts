@@ -8,7 +8,7 @@ import { expect } from 'vitest';
 import { contentsOf } from '../../../test/contents';
 import { log } from '../../../test/database';
 import { lessonAt, rideAt } from '../../../test/jobs';
-import { withFolder } from '../../../test/machine';
+import { withFolder } from '../../../test/folder';
 import { test as base } from '../../../test/town';
 import { visitDatabase } from '../open';
 import { uploads } from '../schema/providers';

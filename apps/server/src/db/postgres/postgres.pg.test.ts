@@ -96,11 +96,7 @@ test('servers answer 503 while PostgreSQL is away, then heal, wake-ups included'
     const { cursor } = await client.listNotifications();
     polls.push(client.listNotifications({ query: { after: cursor, wait } }));
   }
-  await servers[0].request({
-    method: 'POST',
-    url: '/stand-in/clock',
-    body: { advanceSeconds: 180 },
-  });
+  await servers[0].advance(180_000);
 
   expect((await Promise.race(polls)).items).toHaveLength(1);
 });
