@@ -40,7 +40,7 @@ export function typedQueries(
   );
   const named = [...streets, ...landmarks];
   const draw = <Item>(items: Item[]): Item[] =>
-    Array.from({ length: count }, () => dice.pick(items));
+    Array.from({ length: items.length > 0 ? count : 0 }, () => dice.pick(items));
 
   function withTypo(text: string): string {
     const word = text.split(/\W/).reduce((a, b) => (b.length > a.length ? b : a));

@@ -12,12 +12,15 @@ import { WEB_APP_FOLDER } from '../paths';
 import { loadRegion, sampleRegion, warmRegion } from '../region/region';
 import type { Context } from '../runtime/context';
 import { createLog } from '../runtime/log';
+import { spareMemory } from '../runtime/memory';
 import { Sweeper } from '../runtime/sweeper';
 import { Wakeups } from '../runtime/wakeups';
 import type { ServerOptions } from './options';
 import type { Site } from './site';
 
 const TIME_TO_FINISH_REQUESTS = 10 * SECOND;
+/** After a restart, every phone connects at once. */
+const CONNECTIONS_QUEUED = 4096;
 
 export interface Server {
   ctx: Context;
@@ -33,6 +36,7 @@ export async function assembleServer(
   { region: regionPath, database: location }: ServerOptions,
   parts: Pick<Context, 'clock' | 'issuer' | 'settings'>,
 ): Promise<Server> {
+  spareMemory();
   const log = createLog();
   const region = await (regionPath === undefined ? sampleRegion() : loadRegion(regionPath));
   const database = await openForServer(kind, location, log);
@@ -58,7 +62,7 @@ export async function assembleServer(
     async run({ host, port }, meanwhile) {
       try {
         await relay?.connect();
-        await app.listen({ host, port });
+        await app.listen({ host, port, backlog: CONNECTIONS_QUEUED });
         sweeper.start();
         await Promise.all([meanwhile(), warmRegion(region)]);
       } finally {

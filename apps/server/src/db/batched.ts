@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { lull } from '../runtime/lull';
 
 const MAX_BATCH = 500;
 
@@ -34,7 +34,7 @@ export function batched<Context extends object, Item, Result>(
     queues.set(context, queue);
     while (queue.length > 0) {
       // The embedded database blocks the event loop, so this is when other requests get in.
-      await setImmediate();
+      await lull();
       await settle(context, queue.splice(0, MAX_BATCH));
     }
     queues.delete(context);

@@ -26,6 +26,12 @@ function allowEmptyJson(app: FastifyInstance): void {
   );
 }
 
+/** `?lat=&lon=` means no position, not the equator. */
+function parseQuery(search: string): Record<string, string> {
+  if (search === '') return {};
+  return Object.fromEntries([...new URLSearchParams(search)].filter(([, value]) => value !== ''));
+}
+
 function addCommonHeaders(app: FastifyInstance, { clock }: Context): void {
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header('x-server-time', clock.now().toISOString());
@@ -47,11 +53,7 @@ export async function buildApp(ctx: Context, routes: Route[]): Promise<FastifyIn
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     return503OnClosing: false,
     frameworkErrors: sendError,
-    routerOptions: {
-      // `?lat=&lon=` means no position, not the equator.
-      querystringParser: (search) =>
-        Object.fromEntries([...new URLSearchParams(search)].filter(([, value]) => value !== '')),
-    },
+    routerOptions: { querystringParser: parseQuery },
   });
 
   app.setValidatorCompiler(compileValidator);

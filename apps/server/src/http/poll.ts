@@ -33,6 +33,8 @@ export async function poll<Answer extends { cursor: string | null }>(
       const answer = await read();
       if (over || answer.cursor !== query.after) return answer;
       await woken;
+      // The caller has gone, so this answer reaches nobody and needs no fresh read.
+      if (reply.raw.destroyed) return answer;
     }
   } finally {
     clearTimeout(timer);

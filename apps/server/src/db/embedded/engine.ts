@@ -7,7 +7,13 @@ import { emptyCluster } from './emptyCluster';
 import { EngineSocket } from './socket';
 import { startUpkeep } from './upkeep';
 
-const SETTINGS = ['fsync=on', 'wal_sync_method=fsync', 'timezone=UTC'];
+const SETTINGS = [
+  'fsync=on',
+  'wal_sync_method=fsync',
+  'timezone=UTC',
+  // Gathering statistics holds up every request, so it takes a tenth of the usual sample.
+  'default_statistics_target=10',
+];
 
 /** A query outside a transaction that awaits it fails after this long, instead of hanging the server. */
 export const MAX_WAIT_FOR_CONNECTION = 30 * SECOND;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout as pause } from 'node:timers/promises';
 import { SECOND } from '@dlt/domain/time';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -9,6 +9,8 @@ import { connectionTo } from './connect';
 const CHANNEL = 'wakeups';
 /** A payload holds under 8,000 bytes, and a topic takes up to 49. */
 const TOPICS_PER_NOTIFY = 160;
+/** Each NOTIFY rouses every process, so under load they are sent seldom and full. */
+const MILLISECONDS_BETWEEN_NOTIFIES = 10;
 const RECONNECT_DELAY = SECOND / 2;
 
 /** Carries wake-ups to and from the other processes on a database. */
@@ -77,6 +79,7 @@ export class Relay {
           CHANNEL,
           [this.sender, ...topics].join(' '),
         ]);
+        if (this.unsent.size < TOPICS_PER_NOTIFY) await pause(MILLISECONDS_BETWEEN_NOTIFIES);
       } catch {
         topics.forEach((topic) => this.unsent.add(topic));
         this.listening = undefined;

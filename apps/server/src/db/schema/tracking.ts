@@ -26,7 +26,7 @@ export const positions = pgTable('positions', {
   paceKmh: real().notNull().default(0),
   etaMin: integer(),
   /** A later fix that was ignored as a jump, kept in case the next one bears it out. */
-  jump: jsonb().$type<Point & { at: string }>(),
+  jump: jsonb().$type<Point & { at: number }>(),
   /** Goes up with each write, so that two processes cannot overwrite each other unseen. */
   version: integer().notNull().default(0),
 });

@@ -1,9 +1,9 @@
 import type { Point } from '@dlt/domain/geo';
 import type { Span } from '@dlt/domain/spans';
 import { UNFINISHED } from '@dlt/domain/statuses';
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { jsonStatement } from '../../db/jsonStatement';
+import { epochMs, jsonStatement } from '../../db/jsonStatement';
 import { onlyRow } from '../../db/rows';
 import { privateEntries as entries, slots } from '../../db/schema/availability';
 import { isOneOf } from '../../db/schema/columns';
@@ -23,9 +23,6 @@ export interface DiaryTime {
   /** The start of the first open slot that lasts beyond the window. */
   nextOpen: number | null;
 }
-
-export const epochMs = (instant: SQLWrapper): SQL<number> =>
-  sql`round(date_part('epoch', ${instant}) * 1000)`;
 
 const asJsonRows = (query: SQL): SQL => sql`(select coalesce(json_agg(r), '[]') from (${query}) r)`;
 

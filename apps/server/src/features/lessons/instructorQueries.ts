@@ -2,12 +2,12 @@ import type { LocalDate } from '@dlt/domain/calendar';
 import type { Transmission, Vehicle } from '@dlt/domain/contract/vehicles';
 import { and, desc, eq, getTableColumns, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import { epochMs } from '../../db/jsonStatement';
 import { onlyRow } from '../../db/rows';
 import { slots } from '../../db/schema/availability';
 import { providers, vehicles, type ProviderRow } from '../../db/schema/providers';
 import { ratings, type RatingRow } from '../../db/schema/trips';
 import { inGoodStanding } from '../providers/standing';
-import { epochMs } from './diaryQueries';
 
 /** An instructor's application must have the two details that a driver's lacks. */
 export type InstructorRow = ProviderRow & {

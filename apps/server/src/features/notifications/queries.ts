@@ -1,37 +1,53 @@
 import type { Preferences } from '@dlt/domain/contract/accounts';
 import { MAX_UNREAD } from '@dlt/domain/contract/notifications';
-import { and, desc, eq, inArray, lt, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import { onlyRow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { notifications, type NotificationRow } from '../../db/schema/notifications';
 
-const unreadBy = (userId: string | SQL) =>
+const unreadBy = (userId: string | SQLWrapper) =>
   and(eq(notifications.userId, userId), not(notifications.read));
 
-export const unreadOf = (userId: string | SQL): SQL<number> => sql`(
+export const unreadOf = (userId: string | SQLWrapper): SQL<number> => sql`(
   select count(*)::int
   from (select from ${notifications} where ${unreadBy(userId)} limit ${sql.raw(String(MAX_UNREAD))}) unread
 )`;
 
+const unreadCount = prepared((db) =>
+  db
+    .select({ unread: sql<number>`unread` })
+    .from(sql`${unreadOf(sql.placeholder('userId'))} counted(unread)`)
+    .prepare('unread_count'),
+);
+
 export async function countUnread(db: Db, userId: string): Promise<number> {
-  const { rows } = await db.execute<{ unread: number }>(sql`select ${unreadOf(userId)} as unread`);
-  return onlyRow(rows).unread;
+  return onlyRow(await unreadCount(db).execute({ userId })).unread;
 }
 
-export async function selectInbox(
+const inboxPage = prepared((db) =>
+  db
+    .select()
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.userId, sql.placeholder('userId')),
+        lt(notifications.serial, sql.placeholder('before')),
+      ),
+    )
+    .orderBy(desc(notifications.serial))
+    .limit(sql.placeholder('limit'))
+    .prepare('inbox_page'),
+);
+
+export function selectInbox(
   db: Db,
   userId: string,
   beforeSerial: number | undefined,
   limit: number,
 ): Promise<NotificationRow[]> {
-  const older = beforeSerial === undefined ? undefined : lt(notifications.serial, beforeSerial);
-  return db
-    .select()
-    .from(notifications)
-    .where(and(eq(notifications.userId, userId), older))
-    .orderBy(desc(notifications.serial))
-    .limit(limit);
+  return inboxPage(db).execute({ userId, before: beforeSerial ?? Number.MAX_SAFE_INTEGER, limit });
 }
 
 export async function updateRead(db: Db, userId: string, ids?: string[]): Promise<void> {

@@ -1,8 +1,9 @@
 import type { Place } from '@dlt/domain/contract/values';
 import type { CarClass } from '@dlt/domain/contract/vehicles';
 import type { OfferStatus } from '@dlt/domain/dispatch';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import { onlyRow } from '../../db/rows';
 import { isOneOf } from '../../db/schema/columns';
 import { providers } from '../../db/schema/providers';
@@ -78,8 +79,8 @@ export interface Presence {
   ride: TripRow | null;
 }
 
-export async function selectPresence(db: Db, driverId: string): Promise<Presence | undefined> {
-  const [presence] = await db
+const presenceOfDriver = prepared((db) =>
+  db
     .select({
       online: providers.online,
       lastPingAt: positions.receivedAt,
@@ -90,7 +91,12 @@ export async function selectPresence(db: Db, driverId: string): Promise<Presence
     .leftJoin(positions, eq(positions.userId, providers.userId))
     .leftJoin(offers, and(eq(offers.driverId, providers.userId), isLive))
     .leftJoin(trips, eq(trips.id, offers.rideId))
-    .where(eq(providers.userId, driverId));
+    .where(eq(providers.userId, sql.placeholder('driverId')))
+    .prepare('presence_of_driver'),
+);
+
+export async function selectPresence(db: Db, driverId: string): Promise<Presence | undefined> {
+  const [presence] = await presenceOfDriver(db).execute({ driverId });
   return presence;
 }
 

@@ -2,9 +2,9 @@ import type { Side } from '@dlt/domain/contract/trips';
 import type { Car, Journey } from '@dlt/domain/eta';
 import { ABOARD } from '@dlt/domain/statuses';
 import { sql, type SQL } from 'drizzle-orm';
-import { jsonStatement, type Json } from '../../db/jsonStatement';
+import { epochMs, fromEpochMs, jsonStatement, type Json } from '../../db/jsonStatement';
 import { isOneOf } from '../../db/schema/columns';
-import type { PositionRow, WaitRow } from '../../db/schema/tracking';
+import { positions, waits, type PositionRow, type WaitRow } from '../../db/schema/tracking';
 import { trips } from '../../db/schema/trips';
 import { unreadOf } from '../notifications/queries';
 import { joinCaller, SIDES } from './access';
@@ -22,7 +22,7 @@ export interface Job extends Journey {
 /** All that judging a ping and acting on it needs to know. */
 export interface Sender {
   tokenHash: string;
-  id: string | null;
+  id: string;
   online: boolean | null;
   job: Job | null;
   /** The trips on which they, as the customer, let the provider see them. */
@@ -37,6 +37,16 @@ const showingCaller = (side: Side) =>
 
 const sharingLinksOf = (ownerId: SQL) =>
   sql`select id from family_links where owner_id = ${ownerId} and sharing`;
+
+const isAboard = isOneOf(trips.status, ABOARD);
+
+// Writing a place out costs as much as an index lookup, so only the one that lies ahead is read.
+const journeyColumns = sql`status,
+  case when not ${isAboard} then pickup end as pickup,
+  case when ${isAboard} then destination end as destination`;
+
+const fixColumns = sql`lat, lon, heading, pace_kmh as "paceKmh", eta_min as "etaMin",
+  ${epochMs(positions.at)} as at, ${epochMs(positions.receivedAt)} as "receivedAt"`;
 
 export const selectSenders = jsonStatement<string, Sender>(
   'select_senders',
@@ -53,18 +63,16 @@ export const selectSenders = jsonStatement<string, Sender>(
     from json_array_elements_text(${tokenHashes}) asked(hash)
     ${joinCaller(sql`asked.hash`)}
     left join lateral (
-      select id, status, pickup, destination,
+      select id, ${journeyColumns},
         (select wait from (
-          select told_near as "toldNear", late_at as "lateAt" from waits where trip_id = trips.id
+          select told_near as "toldNear", ${epochMs(waits.lateAt)} as "lateAt"
+          from waits where trip_id = trips.id
         ) wait),
-        array(
-          ${sharingLinksOf(sql`trips.customer_id`)} and ${isOneOf(trips.status, ABOARD)}
-        ) as "passengerLinkIds"
+        array(${sharingLinksOf(sql`trips.customer_id`)} and ${isAboard}) as "passengerLinkIds"
       from trips where ${showingCaller('provider')} limit 1
     ) job on true
     left join lateral (
-      select lat, lon, heading, at, received_at as "receivedAt", trip_ids as "tripIds",
-        pace_kmh as "paceKmh", eta_min as "etaMin", jump, version
+      select ${fixColumns}, trip_ids as "tripIds", jump, version
       from positions where user_id = caller.id limit 1
     ) track on true`,
 );
@@ -75,8 +83,10 @@ export const upsertTracks = jsonStatement<Json<PositionRow>, { userId: string }>
   (tracks) => sql`
     insert into positions
       (user_id, lat, lon, heading, at, received_at, trip_ids, pace_kmh, eta_min, jump, version)
-    select * from json_to_recordset(${tracks}) as track(
-      "userId" uuid, lat float8, lon float8, heading float8, at timestamptz, "receivedAt" timestamptz,
+    select "userId", lat, lon, heading, ${fromEpochMs(sql`at`)}, ${fromEpochMs(sql`"receivedAt"`)},
+      "tripIds", "paceKmh", "etaMin", jump, version
+    from json_to_recordset(${tracks}) as track(
+      "userId" uuid, lat float8, lon float8, heading float8, at bigint, "receivedAt" bigint,
       "tripIds" uuid[], "paceKmh" real, "etaMin" int, jump jsonb, version int
     )
     order by "userId"
@@ -93,34 +103,30 @@ export interface Look {
   tripId: string;
 }
 
-export interface Sighting {
+export interface Sighting extends Journey {
   /** Which look this answers, counted from 1. */
   ordinal: number;
-  callerId: string | null;
-  trip: Journey | null;
   fix: (Json<StoredFix> & Car) | null;
 }
 
+/** A look from anyone but this side's watcher gets no row. */
 const sightingsOf = (side: Side) =>
   jsonStatement<Look, Sighting>(
     `select_${side}_sightings`,
     (looks) => sql`
-      select look.ordinal, caller.id as "callerId", seen.trip, seen.fix
+      select look.ordinal, seen.*
       from rows from (json_to_recordset(${looks}) as ("tokenHash" text, "tripId" uuid))
         with ordinality look(hash, trip_id, ordinal)
       ${joinCaller(sql`look.hash`)}
-      left join lateral (
-        select
-          (select trip from (select trips.status, trips.pickup, trips.destination) trip),
+      cross join lateral (
+        select ${journeyColumns},
           (select fix from (
-            select lat, lon, heading, at, received_at as "receivedAt",
-              pace_kmh as "paceKmh", eta_min as "etaMin"
-            from positions
+            select ${fixColumns} from positions
             where user_id = ${SIDES[side].person} and ${SIDES[side].visible} and ${takenOnTrip}
           ) fix)
         from trips where trips.id = look.trip_id and ${SIDES[side].watcher} = caller.id
         limit 1
-      ) seen on true`,
+      ) seen`,
   );
 
 export const selectSightings = {

@@ -4,10 +4,9 @@ import { etaMinutes } from '@dlt/domain/eta';
 import type { z } from 'zod';
 import { batched } from '../../db/batched';
 import type { Db } from '../../db/database';
-import type { Actor } from '../../http/gate';
-import { found } from '../../http/refusal';
+import { admit, type Actor } from '../../http/gate';
+import { found, notFound } from '../../http/refusal';
 import type { Context } from '../../runtime/context';
-import { refusalOf } from './access';
 import { selectSightings, type Look } from './batchQueries';
 import { positionOf } from './position';
 import { updateCustomerVisible } from './queries';
@@ -26,14 +25,15 @@ const lookAt = { provider: lookingAt('provider'), customer: lookingAt('customer'
 /** Where one side of a trip is, as far as the other side may know. */
 export async function locate(ctx: Context, side: Side, look: Look): Promise<Location> {
   const sighting = await lookAt[side](ctx.db, look);
-  if (!sighting?.callerId) throw refusalOf(sighting);
-  const trip = found(sighting.trip);
-  const { status } = trip;
-  const { fix } = sighting;
+  if (!sighting) {
+    await admit(ctx, look.tokenHash, 'user');
+    throw notFound();
+  }
+  const { status, fix } = sighting;
   if (!fix) return { status, position: null, etaMin: null, cursor: status };
 
   const position = positionOf(fix, ctx.clock.now());
-  const etaMin = etaMinutes(fix, trip, ctx.settings);
+  const etaMin = etaMinutes(fix, sighting, ctx.settings);
   // No accepted ping has the `at` of the one before, whatever the server's clock does.
   return { status, position, etaMin, cursor: `${status}.${position.at.getTime()}` };
 }

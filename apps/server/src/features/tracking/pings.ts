@@ -1,8 +1,9 @@
 import type { Reply } from '@dlt/domain/contract';
 import type { Fix } from '@dlt/domain/pingFilter';
 import { batched } from '../../db/batched';
+import { admit } from '../../http/gate';
+import { signedOut } from '../../http/refusal';
 import type { Context } from '../../runtime/context';
-import { refusalOf } from './access';
 import { selectSenders, upsertTracks, type Sender, type Track } from './batchQueries';
 import { judge, type Verdict } from './track';
 import { reportProgress } from './wait';
@@ -23,7 +24,7 @@ const storePing = batched(async (ctx: Context, pings: Ping[]) => {
   const tracks = new Map<string, Track>();
   const outcomes = pings.map(({ tokenHash, fix }): Judged | Error => {
     const sender = senders.get(tokenHash);
-    if (!sender?.id) return refusalOf(sender);
+    if (!sender) return signedOut();
     const { reason, track } = judge(ctx, sender, tracks.get(sender.id) ?? sender.track, fix);
     if (track) tracks.set(sender.id, track);
     return { sender, reason, track };
@@ -31,7 +32,7 @@ const storePing = batched(async (ctx: Context, pings: Ping[]) => {
 
   const changed = Array.from(tracks, ([userId, track]) => ({ userId, ...track }));
   const written = await upsertTracks(ctx.db, changed);
-  const stored = new Set<Sender['id']>(written.map(({ userId }) => userId));
+  const stored = new Set(written.map(({ userId }) => userId));
   return outcomes.map((outcome) =>
     'sender' in outcome && outcome.track && !stored.has(outcome.sender.id) ? 'overtaken' : outcome,
   );
@@ -45,6 +46,8 @@ export async function receivePing(ctx: Context, ping: Ping): Promise<Reply<'ping
 
   const { sender, reason, track } = outcome;
   const { job, familyLinkIds, unread } = sender;
+  // Whoever has no profile shares nothing, so only this case needs the rest of the gate.
+  if (reason === 'not_sharing') await admit(ctx, ping.tokenHash, 'user');
   if (reason || !track) return { accepted: false, reason, unread };
 
   for (const id of track.tripIds) ctx.wakeups.wake(`trip:${id}`);

@@ -27,7 +27,7 @@ export function judge(
   const reason = reasonToIgnore(fix, { sharing, latest, jump: fixOf(track?.jump) });
 
   const { lat, lon } = fix;
-  const at = fix.at.toISOString();
+  const at = fix.at.getTime();
   const version = (sender.track?.version ?? 0) + 1;
   if (reason === 'impossible_jump' && track) {
     return { reason, track: { ...track, jump: { lat, lon, at }, version } };
@@ -38,11 +38,13 @@ export function judge(
   const car = { lat, lon, paceKmh, etaMin: track?.etaMin ?? null };
   return {
     track: {
-      ...car,
+      lat,
+      lon,
       heading: headingOf(fix),
       at,
-      receivedAt: clock.now().toISOString(),
+      receivedAt: clock.now().getTime(),
       tripIds,
+      paceKmh,
       etaMin: job && etaMinutes(car, job, settings),
       jump: null,
       version,
