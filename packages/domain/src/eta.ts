@@ -27,7 +27,8 @@ function nextStop({ status, pickup, destination }: Journey): Point | null {
 export function paceAfter(paceKmh: number, from: Fix, to: Fix): number {
   if (!followsOn(from, to)) return paceKmh;
   const weight = 1 - Math.exp(-between(from.at, to.at) / PACE_MEMORY);
-  return paceKmh + (speedKmh(from, to) - paceKmh) * weight;
+  // Unrounded, a parked car's pace would dwindle to a number too small to store.
+  return Math.fround(paceKmh + (speedKmh(from, to) - paceKmh) * weight);
 }
 
 export interface Car extends Point {

@@ -6,6 +6,10 @@ import { newDice, options, Tally } from './run';
 
 const PARTIES = ['customer', 'provider', 'family viewer', 'operator'];
 
+// An overlong address is turned away before it reaches the API.
+const isClearRefusal = (status, text) =>
+  status === 431 || (status < 500 && /^{"code":"\w+","message":"./.test(text));
+
 /** Each example with the callers for whom it succeeds, so that its mutations reach the service. */
 async function targetsOn({ examples, callersOf, send, rewind }) {
   const targets = [];
@@ -58,8 +62,7 @@ test(`${options.REQUESTS} malformed requests give no 5xx, then or later`, async 
 
     const { status, text } = await stage.send(dice.pick(callers), request);
     tally.add(`answered ${status}`);
-    if (status >= 500) fail(status);
-    else if (status >= 400 && !/^{"code":"\w+","message":"./.test(text)) fail(`${status} ${text}`);
+    if (status >= 400 && !isClearRefusal(status, text)) fail(`${status} ${text}`);
     if (status >= 400 || request.method === 'GET') continue;
 
     if (field && !followedUp.has(example.title + request.fault)) {

@@ -28,7 +28,7 @@ const test = base.extend({
   },
 });
 
-/** Every operation held at every one of its statements, against every other in its group. */
+/** Every operation held at every point, against every other in its group. */
 async function everyRace(town, groups, rewind) {
   const races = [];
   for (const group of groups.map(Object.entries)) {
@@ -37,8 +37,7 @@ async function everyRace(town, groups, rewind) {
       expect(outcomes[0], name).toMatchObject({ status: 'fulfilled' });
       await rewind();
       for (const [rivalName, second] of group.filter(([other]) => other !== name)) {
-        // The first statement only begins the transaction.
-        for (let holdAt = 2; holdAt <= statements; holdAt++) {
+        for (let holdAt = 1; holdAt <= statements; holdAt++) {
           races.push({ title: `While ${name}, ${rivalName}`, sides: [first, second], holdAt });
         }
       }

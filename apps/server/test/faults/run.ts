@@ -10,7 +10,7 @@ export const options = z
     REQUESTS: size(10_000),
     TRIPS: size(2000),
     KILLS: size(50),
-    RACES: size(5000),
+    RACES: size(Infinity),
   })
   .parse(process.env);
 

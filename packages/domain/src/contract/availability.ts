@@ -59,7 +59,7 @@ const runStop = span.extend({
 export type RunStop = z.input<typeof runStop>;
 
 const diaryWeek = z.object({
-  monday: localDate,
+  monday: z.iso.date(),
   open: z.array(span),
   stops: z.array(runStop),
   daysOff: z.array(daysOff),

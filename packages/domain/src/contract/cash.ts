@@ -15,8 +15,8 @@ const cashTotals = z.object({
 export type CashTotals = z.output<typeof cashTotals>;
 
 const cashWeek = cashTotals.extend({
-  monday: localDate,
-  days: z.array(cashTotals.extend({ date: localDate })),
+  monday: z.iso.date(),
+  days: z.array(cashTotals.extend({ date: z.iso.date() })),
 });
 export type CashWeek = z.output<typeof cashWeek>;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
 import { problem } from './problems';
-import { amount, byId, id, instant, localDate, point, requiredText } from './values';
+import { amount, byId, id, instant, localDate, MAX_AMOUNT, point, requiredText } from './values';
 import { CAR_CLASSES, CUSTOM_TYPES, TRANSMISSIONS, vehicle } from './vehicles';
 
 export const PROVIDER_KINDS = ['instructor', 'driver'] as const;
@@ -24,7 +24,8 @@ export const PHOTO_SIDE_PX = 2000;
 
 export const MAX_SEATS = 16;
 
-const hourlyPrice = amount.positive();
+/** A two-hour lesson's price must be an amount too. */
+const hourlyPrice = amount.positive().max(MAX_AMOUNT / 2);
 const serviceArea = point.extend({ radiusKm: z.number().positive().max(200) });
 export type ServiceArea = z.output<typeof serviceArea>;
 

@@ -9,15 +9,20 @@ const isPlausibleYear = (iso: string): boolean => iso >= '1970' && iso < '2200';
 
 /** An ISO string in JSON, and a Date inside the server. */
 export const instant = z.codec(
-  z.iso.datetime({ offset: true }).refine(isPlausibleYear, problem('year')),
+  z.iso
+    .datetime({ offset: true, abort: true })
+    // In UTC, as it will be sent back.
+    .refine((iso) => isPlausibleYear(new Date(iso).toISOString()), problem('year')),
   z.date(),
   { decode: (iso) => new Date(iso), encode: (date) => date.toISOString() },
 );
 
 export const localDate = z.iso.date().refine(isPlausibleYear, problem('year'));
 
+export const MAX_AMOUNT = 100_000_000;
+
 /** Whole currency units, such as 12.5. */
-export const amount = z.number().min(0).max(100_000_000);
+export const amount = z.number().min(0).max(MAX_AMOUNT);
 
 const UNPRINTABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
 
@@ -28,6 +33,8 @@ export const typedText = (maxLength: number): z.ZodString =>
     .trim()
     .max(maxLength, { abort: true })
     .normalize('NFC')
+    // That makes some Hebrew and Indic letters longer.
+    .max(maxLength)
     .refine((text) => !UNPRINTABLE.test(text), problem('unprintable'));
 
 export const requiredText = (maxLength: number): z.ZodString => typedText(maxLength).min(1);

@@ -18,6 +18,13 @@ test('a fix that arrives after a newer one leaves the newer in place', async ({ 
   expect((await look()).position.lat).toBe(town.place(1, 0).lat);
 });
 
+test('a car that stays exactly still for half a day is still heard', async ({ town }) => {
+  const { ping } = await carOnItsWay(town);
+  for (let hours = 0; hours <= 12; hours++) {
+    expect(await ping(town.place(1, 0), hours * 3600)).toMatchObject({ accepted: true });
+  }
+});
+
 test('(0, 0) refreshes nothing, while a car on the meridian is accepted', async ({ town }) => {
   const [first, second] = [await carOnItsWay(town), await carOnItsWay(town)];
   await first.ping(town.place(1, 0));

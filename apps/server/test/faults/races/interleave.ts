@@ -3,6 +3,7 @@ import pg from 'pg';
 import { vi } from 'vitest';
 
 const DEADLOCK = '40P01';
+const LOCKS_OR_UNLOCKS = /^(insert|update|delete|commit)| for (no key )?update/;
 const SOMEONE_WAITS = 'select from pg_locks where not granted';
 
 async function untilDoneOrBlocked(db, work) {
@@ -15,8 +16,8 @@ async function untilDoneOrBlocked(db, work) {
 const settled = async (work) => (await Promise.allSettled([work()]))[0];
 
 /**
- * Holds `first` before a statement of its transactions, counted from 1, while `second` gets as far
- * as it can. A window of a millisecond, which a stress test might never hit, is hit every time.
+ * Holds `first` before one of its locks, writes or commits, counted from 1, while `second` gets as
+ * far as it can. A window that a stress test might never hit is then hit every time.
  */
 export async function interleave(db, first, second, holdAt) {
   const { query } = pg.Client.prototype;
@@ -24,7 +25,7 @@ export async function interleave(db, first, second, holdAt) {
   let rival;
 
   async function inTransaction(client, args) {
-    if (!rival && ++seen.statements === holdAt) {
+    if (!rival && LOCKS_OR_UNLOCKS.test(args[0].text) && ++seen.statements === holdAt) {
       rival = Promise.resolve(second).then(settled);
       await untilDoneOrBlocked(db, rival);
     }
