@@ -4,6 +4,7 @@ import { setTimeout } from 'node:timers/promises';
 import { SECOND } from '@dlt/domain/time';
 import { AggregatorRegistry } from 'prom-client';
 import { createLog } from '../runtime/log';
+import { LEAN_WORKER } from '../runtime/memory';
 import { SetupError } from '../runtime/setupError';
 
 const RESTART_DELAY = SECOND;
@@ -29,9 +30,10 @@ export async function runWorkers(
 ): Promise<void> {
   const log = createLog();
   let wanted = true;
+  cluster.setupPrimary({ execArgv: [...LEAN_WORKER.nodeOptions, ...process.execArgv] });
   const start = (): Worker =>
     cluster
-      .fork({ WORKER_ORDER: JSON.stringify(order) })
+      .fork({ ...LEAN_WORKER.environment, WORKER_ORDER: JSON.stringify(order) })
       .on('error', (err) => log.warn({ err }, 'A worker could not be reached'));
 
   cluster.on('exit', async (_worker, code, signal) => {

@@ -45,3 +45,14 @@ test('the event loop turns between batches that never yield to it themselves', a
 
   expect(turned).toBe(true);
 });
+
+test('an outage fails a whole batch at one try', async () => {
+  const outage = Object.assign(new Error('refused'), { code: 'ECONNREFUSED' });
+  const run = vi.fn().mockRejectedValue(outage);
+  const load = batched(run);
+
+  const outcomes = await Promise.allSettled([load(context, 1), load(context, 2)]);
+
+  expect(outcomes.map(({ reason }) => reason)).toEqual([outage, outage]);
+  expect(run).toHaveBeenCalledOnce();
+});

@@ -1,4 +1,5 @@
 import { lull } from '../runtime/lull';
+import { isDatabaseAway } from './failures';
 
 const MAX_BATCH = 500;
 
@@ -24,9 +25,11 @@ export function batched<Context extends object, Item, Result>(
       const results = await run(context, items);
       batch.forEach(({ resolve }, index) => resolve(results[index] as Result));
     } catch (error) {
+      if (batch.length === 1 || isDatabaseAway(error)) {
+        return batch.forEach(({ reject }) => reject(error));
+      }
       // Each is tried alone, so that a bad item fails nobody else.
-      if (batch.length > 1) await Promise.all(batch.map((request) => settle(context, [request])));
-      else batch[0]?.reject(error);
+      await Promise.all(batch.map((request) => settle(context, [request])));
     }
   }
 

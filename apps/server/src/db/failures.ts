@@ -7,7 +7,7 @@ const ABORTED_TRANSACTION = '25P02';
 const AWAY_CODE = /^(08...|57P0.|53300|ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)$/;
 /** node-postgres gives these no code. */
 const AWAY_MESSAGE =
-  /^Connection terminated|not queryable$|^timeout exceeded when trying to connect/;
+  /^Connection terminated|not queryable$|^timeout exceeded when trying to connect|^Cannot use a pool after/;
 
 function driverError(error: unknown): { code: string; message: string } {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;

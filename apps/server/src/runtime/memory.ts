@@ -8,3 +8,10 @@ export function spareMemory(): void {
   // No photo is processed twice.
   sharp.cache(false);
 }
+
+/** What can only be set as a process starts. Each saves a worker about 30 MB. */
+export const LEAN_WORKER = {
+  nodeOptions: ['--max-semi-space-size=4'],
+  // Otherwise glibc keeps the memory of the largest photo that it has seen.
+  environment: { MALLOC_MMAP_THRESHOLD_: String(128 * 1024) },
+};
