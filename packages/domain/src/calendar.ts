@@ -3,6 +3,11 @@ import { Temporal } from 'temporal-polyfill';
 /** A day in the region's zone, as `YYYY-MM-DD`. Such dates sort as strings. */
 export type LocalDate = string;
 
+export const MINUTES_PER_DAY = 24 * 60;
+
+/** Monday is 1. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 export interface WallClock {
   date: LocalDate;
   /** Monday is 1. */
@@ -31,8 +36,21 @@ export function instantAt(date: LocalDate, minuteOfDay: number, timeZone: string
   return new Date(wallClock.toZonedDateTime(timeZone).epochMilliseconds);
 }
 
+export function startOfDay(date: LocalDate, timeZone: string): Date {
+  return instantAt(date, 0, timeZone);
+}
+
+/** The midnight that follows the date. */
+export function endOfDay(date: LocalDate, timeZone: string): Date {
+  return instantAt(date, MINUTES_PER_DAY, timeZone);
+}
+
 export function addDays(date: LocalDate, days: number): LocalDate {
   return Temporal.PlainDate.from(date).add({ days }).toString();
+}
+
+export function addWeeks(date: LocalDate, weeks: number): LocalDate {
+  return addDays(date, weeks * WEEKDAYS.length);
 }
 
 export function daysBetween(from: LocalDate, to: LocalDate): number {
@@ -45,4 +63,12 @@ export function weekdayOf(date: LocalDate): number {
 
 export function mondayOf(date: LocalDate): LocalDate {
   return addDays(date, 1 - weekdayOf(date));
+}
+
+export function sundayOf(date: LocalDate): LocalDate {
+  return addDays(date, WEEKDAYS.length - weekdayOf(date));
+}
+
+export function datesOfWeek(monday: LocalDate): LocalDate[] {
+  return WEEKDAYS.map((weekday) => addDays(monday, weekday - 1));
 }

@@ -1,10 +1,8 @@
-import { addDays, dateAt, type LocalDate } from './calendar';
+import { dateAt, datesOfWeek, type LocalDate } from './calendar';
 import type { CashEntry, CashTotals, CashWeek } from './contract/cash';
 import { roundMoney } from './money';
 
 type Cash = Pick<CashEntry, 'cashDue' | 'cashReceived'>;
-
-export const DAYS_IN_WEEK = 7;
 
 export function shortfallOf({ cashDue, cashReceived }: Cash, currency: string): number {
   if (cashDue === null || cashReceived === null) return 0;
@@ -30,8 +28,7 @@ export function cashWeekOf(
   { timeZone, currency }: { timeZone: string; currency: string },
 ): CashWeek {
   const dated = trips.map((trip) => ({ ...trip, date: dateAt(trip.startsAt, timeZone) }));
-  const days = Array.from({ length: DAYS_IN_WEEK }, (_, offset) => {
-    const date = addDays(monday, offset);
+  const days = datesOfWeek(monday).map((date) => {
     const thatDay = dated.filter((trip) => trip.date === date);
     return { date, ...totalsOf(thatDay, currency) };
   });

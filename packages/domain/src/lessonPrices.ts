@@ -1,6 +1,6 @@
-import type { LocalDate } from './calendar';
+import { WEEKDAYS, type LocalDate } from './calendar';
 import { roundHalfUp } from './money';
-import { WEEKDAYS, weeklyTime } from './openTime';
+import { weeklyTime } from './openTime';
 
 export const EVENING_FROM = '18:00';
 

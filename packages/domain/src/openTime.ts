@@ -1,10 +1,14 @@
-import { addDays, daysBetween, instantAt, weekdayOf, type LocalDate } from './calendar';
+import {
+  addWeeks,
+  daysBetween,
+  endOfDay,
+  instantAt,
+  MINUTES_PER_DAY,
+  startOfDay,
+  weekdayOf,
+  type LocalDate,
+} from './calendar';
 import { join, spanOf, subtract, type Span } from './spans';
-
-export const MINUTES_PER_DAY = 24 * 60;
-
-/** Monday is 1. */
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** How far ahead weekly hours are open for booking. */
 export const WEEKS_AHEAD = 12;
@@ -36,11 +40,11 @@ export function spanOn(date: LocalDate, from: number, to: number, timeZone: stri
 
 /** From midnight to midnight, both dates included. */
 export function wholeDays(from: LocalDate, to: LocalDate, timeZone: string): Span {
-  return spanOf(instantAt(from, 0, timeZone), instantAt(to, MINUTES_PER_DAY, timeZone));
+  return spanOf(startOfDay(from, timeZone), endOfDay(to, timeZone));
 }
 
 export function lastWeeklyDate(today: LocalDate): LocalDate {
-  return addDays(today, WEEKS_AHEAD * 7);
+  return addWeeks(today, WEEKS_AHEAD);
 }
 
 /** The time that weekly hours cover on these dates, both included. */

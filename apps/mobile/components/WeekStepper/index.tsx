@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '@dlt/domain/calendar';
+import { addWeeks, sundayOf, type LocalDate } from '@dlt/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GlyphButton } from '@/components/Button';
@@ -23,16 +23,16 @@ export function WeekStepper({ monday, onChange, first, last }: WeekStepperProps)
         icon="chevron-back"
         label={t('common.previousWeek')}
         disabled={monday === first}
-        onPress={() => onChange(addDays(monday, -7))}
+        onPress={() => onChange(addWeeks(monday, -1))}
       />
       <Heading centred grow size="body" aria-live="polite">
-        {date(monday, { day: 'numeric', month: 'short' })} – {date(addDays(monday, 6))}
+        {date(monday, { day: 'numeric', month: 'short' })} – {date(sundayOf(monday))}
       </Heading>
       <GlyphButton
         icon="chevron-forward"
         label={t('common.nextWeek')}
         disabled={monday === last}
-        onPress={() => onChange(addDays(monday, 7))}
+        onPress={() => onChange(addWeeks(monday, 1))}
       />
     </Row>
   );

@@ -1,4 +1,4 @@
-import { addDays, mondayOf, type LocalDate } from '@dlt/domain/calendar';
+import { addWeeks, mondayOf, sundayOf, type LocalDate } from '@dlt/domain/calendar';
 import { WEEKS_AHEAD } from '@dlt/domain/openTime';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -27,9 +27,9 @@ export function WeekBar({ monday, onChange }: WeekBarProps): ReactNode {
   const close = (): void => setSheet(undefined);
 
   const nameOf = (first: LocalDate): string =>
-    [first, addDays(first, 6)].map((date) => formats.date(date, DAY_AND_MONTH)).join(' – ');
+    [first, sundayOf(first)].map((date) => formats.date(date, DAY_AND_MONTH)).join(' – ');
   const weeks = Array.from({ length: WEEKS_AHEAD + 1 }, (_, week) => {
-    const value = addDays(mondayOf(today), week * 7);
+    const value = addWeeks(mondayOf(today), week);
     return { value, label: week === 0 ? t('diary.thisWeek') : nameOf(value) };
   });
   const date = monday > today ? monday : today;

@@ -1,5 +1,5 @@
-import { addDays, mondayOf } from '@dlt/domain/calendar';
-import { WEEKDAYS, WEEKS_AHEAD, type WeeklyWindow } from '@dlt/domain/openTime';
+import { addDays, mondayOf, WEEKDAYS } from '@dlt/domain/calendar';
+import { WEEKS_AHEAD, type WeeklyWindow } from '@dlt/domain/openTime';
 import type { ReactNode } from 'react';
 import { useController, useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,4 @@
-import { addDays, mondayOf, type LocalDate } from '@dlt/domain/calendar';
-import { WEEKDAYS } from '@dlt/domain/openTime';
+import { datesOfWeek, mondayOf, type LocalDate } from '@dlt/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -32,8 +31,7 @@ export function DayStrip({ day, isFree, onChange }: DayStripProps): ReactNode {
         onChange={(other) => onChange(other < today ? today : other)}
       />
       <Row gap={0} role="radiogroup" aria-label={t('booking.filter.date')}>
-        {WEEKDAYS.map((weekday) => {
-          const date = addDays(monday, weekday - 1);
+        {datesOfWeek(monday).map((date) => {
           const [chosen, free] = [date === day, isFree(date)];
           const spoken = formats.date(date, { weekday: 'long', day: 'numeric', month: 'long' });
           const tone = chosen ? 'inverse' : free ? 'ink' : 'muted';

@@ -1,4 +1,4 @@
-import { addDays, dateAt, mondayOf, type LocalDate } from '@dlt/domain/calendar';
+import { addDays, dateAt, mondayOf, sundayOf, type LocalDate } from '@dlt/domain/calendar';
 import type { Reply } from '@dlt/domain/contract';
 import type { Instructor, LessonStart } from '@dlt/domain/contract/instructors';
 import type { LessonDuration } from '@dlt/domain/contract/lessons';
@@ -87,7 +87,7 @@ export function useBooking(subject: BookingSubject): Booking {
     params: { id: instructor.id },
     query: {
       from: addDays(mondayOf(day), -1),
-      to: addDays(mondayOf(day), 7),
+      to: addDays(sundayOf(day), 1),
       durationMin,
       ...(pickup && blurred(pickup)),
       dropOffLat: end?.lat,

@@ -1,4 +1,4 @@
-import { addDays, mondayOf } from '@dlt/domain/calendar';
+import { mondayOf, sundayOf } from '@dlt/domain/calendar';
 import type { availabilityEndpoints } from '@dlt/domain/contract/availability';
 import { wholeDays } from '@dlt/domain/openTime';
 import { datesOf } from '@dlt/domain/spans';
@@ -34,7 +34,7 @@ export async function runOf(
 
 export async function weekOf(ctx: Context, actor: Actor, date = todayIn(ctx)): Promise<Week> {
   const monday = mondayOf(date);
-  const sunday = addDays(monday, 6);
+  const sunday = sundayOf(date);
   const week = wholeDays(monday, sunday, ctx.region.timeZone);
 
   const slots = await selectSlots(ctx.db, actor.id, week);

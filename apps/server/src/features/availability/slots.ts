@@ -1,6 +1,5 @@
-import { instantAt, type LocalDate } from '@dlt/domain/calendar';
+import { endOfDay, startOfDay, type LocalDate } from '@dlt/domain/calendar';
 import type { Page, Paging } from '@dlt/domain/contract/values';
-import { MINUTES_PER_DAY } from '@dlt/domain/openTime';
 import type { Span } from '@dlt/domain/spans';
 import { onlyRow } from '../../db/rows';
 import type { SlotRow } from '../../db/schema/availability';
@@ -26,8 +25,8 @@ export async function listSlots(
   const { timeZone } = ctx.region;
   const rows = await selectSlotPage(ctx.db, actor.id, {
     ...paging,
-    from: from ? instantAt(from, 0, timeZone) : startOfToday(ctx),
-    until: to ? instantAt(to, MINUTES_PER_DAY, timeZone) : undefined,
+    from: from ? startOfDay(from, timeZone) : startOfToday(ctx),
+    until: to ? endOfDay(to, timeZone) : undefined,
   });
   return pageOf(rows.map(withStartAndEnd), paging.limit, ({ end, id }) => timeCursor(end, id));
 }

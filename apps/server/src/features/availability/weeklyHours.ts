@@ -1,10 +1,5 @@
-import { dateAt, instantAt, type LocalDate } from '@dlt/domain/calendar';
-import {
-  lastWeeklyDate,
-  MINUTES_PER_DAY,
-  wholeDays,
-  type WeeklyWindow,
-} from '@dlt/domain/openTime';
+import { dateAt, endOfDay, type LocalDate } from '@dlt/domain/calendar';
+import { lastWeeklyDate, wholeDays, type WeeklyWindow } from '@dlt/domain/openTime';
 import { lockUser } from '../../db/locks';
 import { weeklyHours } from '../../db/schema/availability';
 import type { Actor } from '../../http/gate';
@@ -23,7 +18,7 @@ async function layOut(
   from: LocalDate,
 ): Promise<void> {
   const { timeZone } = tx.region;
-  const rollAt = hours.length > 0 ? instantAt(todayIn(tx), MINUTES_PER_DAY, timeZone) : null;
+  const rollAt = hours.length > 0 ? endOfDay(todayIn(tx), timeZone) : null;
   // The deadline holds this row before it can lock the diary, so everyone keeps that order.
   await saveWeeklyHours(tx.db, { instructorId, hours, rollAt });
   await lockDiary(tx.db, instructorId);

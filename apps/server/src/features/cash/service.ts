@@ -1,5 +1,12 @@
-import { addDays, dateAt, instantAt, mondayOf, type LocalDate } from '@dlt/domain/calendar';
-import { cashWeekOf, DAYS_IN_WEEK } from '@dlt/domain/cash';
+import {
+  dateAt,
+  endOfDay,
+  mondayOf,
+  startOfDay,
+  sundayOf,
+  type LocalDate,
+} from '@dlt/domain/calendar';
+import { cashWeekOf } from '@dlt/domain/cash';
 import type { CashRecord, CashWeek } from '@dlt/domain/contract/cash';
 import type { Page, Paging } from '@dlt/domain/contract/values';
 import { fareRange, isFareInRange } from '@dlt/domain/fares';
@@ -22,14 +29,14 @@ export function entriesBetween(
   { from, to }: { from?: LocalDate; to?: LocalDate },
 ): Promise<Entry[]> {
   return selectEntries(db, actor.id, {
-    start: from ? instantAt(from, 0, region.timeZone) : undefined,
-    end: to ? instantAt(addDays(to, 1), 0, region.timeZone) : undefined,
+    start: from ? startOfDay(from, region.timeZone) : undefined,
+    end: to ? endOfDay(to, region.timeZone) : undefined,
   });
 }
 
 export async function cashWeek(ctx: Context, actor: Actor, day?: LocalDate): Promise<CashWeek> {
   const from = mondayOf(day ?? dateAt(ctx.clock.now(), ctx.region.timeZone));
-  const entries = await entriesBetween(ctx, actor, { from, to: addDays(from, DAYS_IN_WEEK - 1) });
+  const entries = await entriesBetween(ctx, actor, { from, to: sundayOf(from) });
   return cashWeekOf(from, entries, ctx.region);
 }
 

@@ -1,6 +1,5 @@
-import { instantAt } from '@dlt/domain/calendar';
+import { endOfDay } from '@dlt/domain/calendar';
 import { isWithin, type Point } from '@dlt/domain/geo';
-import { MINUTES_PER_DAY } from '@dlt/domain/openTime';
 import { join, type Span } from '@dlt/domain/spans';
 import type { Diary } from '@dlt/domain/starts';
 import { HOUR, MINUTE } from '@dlt/domain/time';
@@ -27,7 +26,7 @@ const endsOfDays = new LRUCache<string, number>({
   max: 5000,
   memoMethod(dateAndZone) {
     const [date = '', timeZone = ''] = dateAndZone.split(' ');
-    return instantAt(date, MINUTES_PER_DAY, timeZone).getTime();
+    return endOfDay(date, timeZone).getTime();
   },
 });
 

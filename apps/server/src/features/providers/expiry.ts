@@ -1,4 +1,4 @@
-import { dateAt, instantAt } from '@dlt/domain/calendar';
+import { dateAt, startOfDay } from '@dlt/domain/calendar';
 import { firstLapsed, nextExpiryEvent, remindersDue, type ExpiryDates } from '@dlt/domain/expiry';
 import { providers } from '../../db/schema/providers';
 import type { Context } from '../../runtime/context';
@@ -11,7 +11,7 @@ import { todayIn } from './standing';
 
 export function nextExpiryCheck(ctx: Context, dates: ExpiryDates): Date | null {
   const day = nextExpiryEvent(dates, todayIn(ctx));
-  return day ? instantAt(day, 0, ctx.region.timeZone) : null;
+  return day ? startOfDay(day, ctx.region.timeZone) : null;
 }
 
 export const expiryDeadline = deadline(providers, 'expiryCheckAt', async (tx, provider) => {

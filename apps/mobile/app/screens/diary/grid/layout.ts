@@ -1,6 +1,6 @@
-import { addDays, wallClockAt, type LocalDate } from '@dlt/domain/calendar';
+import { datesOfWeek, MINUTES_PER_DAY, wallClockAt, type LocalDate } from '@dlt/domain/calendar';
 import type { DaysOff, DiaryWeek, RunStop } from '@dlt/domain/contract/availability';
-import { MINUTES_PER_DAY, WEEKDAYS, wholeDays } from '@dlt/domain/openTime';
+import { wholeDays } from '@dlt/domain/openTime';
 import { clip, spanOf, type Span } from '@dlt/domain/spans';
 
 export const BLOCK_KINDS = ['open', 'requested', 'confirmed', 'private', 'travel'] as const;
@@ -48,8 +48,7 @@ function itemsOf({ open, stops }: DiaryWeek): Item[] {
 /** The week as seven columns. What runs past midnight is cut there. */
 export function daysOf(week: DiaryWeek, timeZone: string): Day[] {
   const items = itemsOf(week);
-  return WEEKDAYS.map((weekday) => {
-    const date = addDays(week.monday, weekday - 1);
+  return datesOfWeek(week.monday).map((date) => {
     const day = wholeDays(date, date, timeZone);
     const minuteAt = (instant: number): number =>
       instant === day.end ? MINUTES_PER_DAY : wallClockAt(new Date(instant), timeZone).minuteOfDay;

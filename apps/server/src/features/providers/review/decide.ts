@@ -1,4 +1,4 @@
-import { addDays, instantAt } from '@dlt/domain/calendar';
+import { endOfDay } from '@dlt/domain/calendar';
 import type { Decision, ReviewForm } from '@dlt/domain/contract/operator';
 import { credentials } from '@dlt/domain/contract/providers';
 import { firstLapsed } from '@dlt/domain/expiry';
@@ -51,7 +51,7 @@ const verify: Outcome = async (tx, provider) => {
     expiryCheckAt: nextExpiryCheck(tx, sent),
   });
   // A change, such as a new car's insurance, can end sooner than what it replaces.
-  const lapsesAt = instantAt(addDays(validThrough, 1), 0, tx.region.timeZone);
+  const lapsesAt = endOfDay(validThrough, tx.region.timeZone);
   await cancelFutureLessons(tx, provider.userId, 'verification_withdrawn', lapsesAt);
   return verifiedNotice(tx.region, validThrough);
 };
