@@ -8,7 +8,7 @@ import type { ExceptionRow } from '../../db/schema/availability';
 import type { Actor } from '../../http/gate';
 import { found } from '../../http/refusal';
 import type { Context } from '../../runtime/context';
-import { todayIn } from '../providers/standing';
+import { todayIn } from '../../runtime/today';
 import { editDiary, requireUnbooked, requireWithinReach } from './editing';
 import { deleteDaysOff, insertException, selectDaysOff } from './hoursQueries';
 import { refreshOpenSlots } from './openSlots';

@@ -5,7 +5,7 @@ import { datesOf } from '@dlt/domain/spans';
 import type { z } from 'zod';
 import type { Actor } from '../../http/gate';
 import type { Context } from '../../runtime/context';
-import { todayIn } from '../providers/standing';
+import { todayIn } from '../../runtime/today';
 import { tripViews, type LessonView } from '../trips/view';
 import { selectRequests } from './commitmentQueries';
 import { listDaysOff } from './daysOff';

@@ -1,16 +1,12 @@
-import { dateAt, instantAt } from '@dlt/domain/calendar';
+import { dateAt } from '@dlt/domain/calendar';
 import { lastWeeklyDate, openTime, weeklyTime } from '@dlt/domain/openTime';
 import { clip, join, subtract, widen, type Span } from '@dlt/domain/spans';
-import type { Context, Tx } from '../../runtime/context';
-import { todayIn } from '../providers/standing';
+import type { Tx } from '../../runtime/context';
+import { todayIn } from '../../runtime/today';
 import { selectEntries } from './commitmentQueries';
 import { selectExceptions, selectWeeklyHours } from './hoursQueries';
 import { columnsOf, spanOfRow } from './rowSpans';
 import { deleteSlots, insertSlots, selectSlots } from './slotQueries';
-
-export function startOfToday(ctx: Context): Date {
-  return instantAt(todayIn(ctx), 0, ctx.region.timeZone);
-}
 
 async function weeklyTimeIn(tx: Tx, instructorId: string, window: Span): Promise<Span[]> {
   const { timeZone } = tx.region;

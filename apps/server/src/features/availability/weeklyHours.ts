@@ -5,7 +5,7 @@ import { weeklyHours } from '../../db/schema/availability';
 import type { Actor } from '../../http/gate';
 import { transaction, type Context, type Tx } from '../../runtime/context';
 import { deadline } from '../../runtime/deadlines';
-import { todayIn } from '../providers/standing';
+import { todayIn } from '../../runtime/today';
 import { saveWeeklyHours } from './hoursQueries';
 import { refreshOpenSlots } from './openSlots';
 import { lockDiary } from './slotQueries';

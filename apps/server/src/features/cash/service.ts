@@ -1,11 +1,4 @@
-import {
-  dateAt,
-  endOfDay,
-  mondayOf,
-  startOfDay,
-  sundayOf,
-  type LocalDate,
-} from '@dlt/domain/calendar';
+import { endOfDay, mondayOf, startOfDay, sundayOf, type LocalDate } from '@dlt/domain/calendar';
 import { cashWeekOf } from '@dlt/domain/cash';
 import type { CashRecord, CashWeek } from '@dlt/domain/contract/cash';
 import type { Page, Paging } from '@dlt/domain/contract/values';
@@ -17,6 +10,7 @@ import { pageOf, timeCursor } from '../../http/paging';
 import { notFound } from '../../http/refusal';
 import { formatsOf } from '../../region/formats';
 import { transaction, type Context } from '../../runtime/context';
+import { todayIn } from '../../runtime/today';
 import { lockTrip, updateTrip } from '../trips/queries';
 import { fareOutOfRange } from '../trips/refusals';
 import { tripView, type TripView } from '../trips/view';
@@ -35,7 +29,7 @@ export function entriesBetween(
 }
 
 export async function cashWeek(ctx: Context, actor: Actor, day?: LocalDate): Promise<CashWeek> {
-  const from = mondayOf(day ?? dateAt(ctx.clock.now(), ctx.region.timeZone));
+  const from = mondayOf(day ?? todayIn(ctx));
   const entries = await entriesBetween(ctx, actor, { from, to: sundayOf(from) });
   return cashWeekOf(from, entries, ctx.region);
 }

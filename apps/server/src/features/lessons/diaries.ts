@@ -9,8 +9,8 @@ import { onlyRow } from '../../db/rows';
 import type { TripRow } from '../../db/schema/trips';
 import { found } from '../../http/refusal';
 import type { Context } from '../../runtime/context';
+import { todayIn } from '../../runtime/today';
 import { spanOfRow } from '../availability/rowSpans';
-import { todayIn } from '../providers/standing';
 import { selectDiaryTime, type DiaryTime, type DiaryWindow } from './diaryQueries';
 import { selectInstructors, type InstructorRow, type Terms } from './instructorQueries';
 

@@ -7,8 +7,8 @@ import type { z } from 'zod';
 import type { Actor } from '../../http/gate';
 import { badCursor, pageOf } from '../../http/paging';
 import type { Context } from '../../runtime/context';
+import { todayIn } from '../../runtime/today';
 import { photoUrlOf, providerCardOf } from '../providers/card';
-import { todayIn } from '../providers/standing';
 import { listedInstructor, serves } from './diaries';
 import { selectUnfinishedLessons } from './diaryQueries';
 import {

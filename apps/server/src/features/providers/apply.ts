@@ -6,6 +6,7 @@ import type { ApplicationRow } from '../../db/schema/providers';
 import type { Actor } from '../../http/gate';
 import { found } from '../../http/refusal';
 import { transaction, type Context, type Tx } from '../../runtime/context';
+import { todayIn } from '../../runtime/today';
 import { selectUser } from '../accounts/queries';
 import { myProfile, requirePayablePrices, type Profile } from './profile';
 import {
@@ -17,7 +18,7 @@ import {
   type ProviderRecord,
 } from './queries';
 import { alreadyExpired, oneRoleOnly } from './refusals';
-import { todayIn, wasEverVerified } from './standing';
+import { wasEverVerified } from './standing';
 import { requireOwnPhotos, retainPhotosInUse } from './uploads/service';
 
 /** Whether this only says again what already waits, or is already in force. */

@@ -3,11 +3,11 @@ import { firstLapsed, nextExpiryEvent, remindersDue, type ExpiryDates } from '@d
 import { providers } from '../../db/schema/providers';
 import type { Context } from '../../runtime/context';
 import { deadline } from '../../runtime/deadlines';
+import { todayIn } from '../../runtime/today';
 import { notify } from '../notifications/notify';
 import { presenceChanged } from '../rides/presence';
 import { expiringNotice, lapsedNotice } from './notices';
 import { updateProvider } from './queries';
-import { todayIn } from './standing';
 
 export function nextExpiryCheck(ctx: Context, dates: ExpiryDates): Date | null {
   const day = nextExpiryEvent(dates, todayIn(ctx));

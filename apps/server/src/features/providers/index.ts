@@ -1,6 +1,7 @@
 import { endpoints } from '@dlt/domain/contract';
 import { found } from '../../http/refusal';
 import { route, uploadRoute } from '../../http/route';
+import { todayIn } from '../../runtime/today';
 import type { Feature } from '../feature';
 import { apply } from './apply';
 import { expiryDeadline } from './expiry';
@@ -8,7 +9,6 @@ import { changeTerms, myProfile } from './profile';
 import { decide } from './review/decide';
 import { fileOn } from './review/file';
 import { selectDecisions, selectProviders, selectQueue } from './review/lists';
-import { todayIn } from './standing';
 import { receivePhoto } from './uploads/receive';
 import { selectVisiblePhoto } from './uploads/queries';
 import { purgeUnusedUploads, storePhoto } from './uploads/service';

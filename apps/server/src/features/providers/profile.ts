@@ -6,11 +6,11 @@ import type { Actor } from '../../http/gate';
 import { found, wrongRole } from '../../http/refusal';
 import type { Region } from '../../region/region';
 import { transaction, type Context } from '../../runtime/context';
+import { todayIn } from '../../runtime/today';
 import { presenceChanged } from '../rides/presence';
 import { ratingAvgOf } from './card';
 import { lockProvider, selectProvider, updateProvider, type ProviderRecord } from './queries';
 import { cannotWorkLapsed, notVerified, unpayablePrice } from './refusals';
-import { todayIn } from './standing';
 
 export type Profile = z.output<typeof providerProfile>;
 

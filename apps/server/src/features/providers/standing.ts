@@ -1,10 +1,6 @@
-import { dateAt, type LocalDate } from '@dlt/domain/calendar';
+import type { LocalDate } from '@dlt/domain/calendar';
 import { sql, type SQL } from 'drizzle-orm';
 import { providers, type ProviderRow } from '../../db/schema/providers';
-import type { Context } from '../../runtime/context';
-
-export const todayIn = ({ clock, region }: Context): LocalDate =>
-  dateAt(clock.now(), region.timeZone);
 
 /** Verified, with every document good on that day. */
 export function inGoodStanding(day: LocalDate): SQL {

@@ -1,4 +1,3 @@
-import { dateAt } from '@dlt/domain/calendar';
 import { driversToPassOver, OFFER_LASTS, type OfferStatus } from '@dlt/domain/dispatch';
 import { driveBetween } from '@dlt/domain/roads';
 import { earliest, plus, SECOND } from '@dlt/domain/time';
@@ -6,6 +5,7 @@ import { trips, type OfferRow, type TripRow } from '../../db/schema/trips';
 import { formatsOf } from '../../region/formats';
 import { wakeAfterCommit, type Tx } from '../../runtime/context';
 import { deadline } from '../../runtime/deadlines';
+import { todayIn } from '../../runtime/today';
 import { notify } from '../notifications/notify';
 import { updateTrip } from '../trips/queries';
 import { lockNearestDriver } from './nearestDriver';
@@ -33,7 +33,7 @@ export async function endOffer(
 
 async function offerToNearest(tx: Tx, ride: SearchingRide, expiresAt: Date): Promise<boolean> {
   const now = tx.clock.now();
-  const today = dateAt(now, tx.region.timeZone);
+  const today = todayIn(tx);
 
   for (const passOver of driversToPassOver(await selectOffersFor(tx.db, ride.id), now)) {
     const driver = await lockNearestDriver(tx.db, { ride, passOver, now, today });

@@ -7,6 +7,7 @@ import { lockUser } from '../../../db/locks';
 import type { Actor } from '../../../http/gate';
 import { found } from '../../../http/refusal';
 import { transaction, type Context, type Tx } from '../../../runtime/context';
+import { todayIn } from '../../../runtime/today';
 import { notify, type Notice } from '../../notifications/notify';
 import { presenceChanged } from '../../rides/presence';
 import { cancelFutureLessons } from '../../trips/cancelFuture';
@@ -29,7 +30,6 @@ import {
   ownApplication,
   reasonMissing,
 } from '../refusals';
-import { todayIn } from '../standing';
 import { retainPhotosInUse } from '../uploads/service';
 import { fileOn, type ReviewFile } from './file';
 import { insertDecision } from './queries';
