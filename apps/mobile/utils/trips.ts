@@ -1,11 +1,7 @@
-import type { Lesson, Trip } from '@dlt/domain/contract/trips';
-import { MINUTE, plus } from '@dlt/domain/time';
+import type { Trip } from '@dlt/domain/contract/trips';
 
 export const startOf = (trip: Trip): string =>
   trip.kind === 'lesson' ? trip.start : trip.requestedAt;
-
-export const endOf = ({ start, durationMin }: Pick<Lesson, 'start' | 'durationMin'>): Date =>
-  plus(new Date(start), durationMin * MINUTE);
 
 /** Null for a ride whose driver has not entered the fare. */
 export const cashDueOf = (trip: Trip): number | null =>

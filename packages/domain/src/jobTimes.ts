@@ -19,6 +19,16 @@ interface JobTimes {
   startedAt: Date | null;
 }
 
+export function lessonEnd({
+  start,
+  durationMin,
+}: {
+  start: Date | string;
+  durationMin: number;
+}): Date {
+  return plus(new Date(start), durationMin * MINUTE);
+}
+
 /** A job keeps its length, however early or late it begins. */
 export function expectedEnd({ startsAt, endsAt, underWayAt, startedAt }: JobTimes): Date {
   return plus(startedAt ?? latest(startsAt, underWayAt ?? startsAt), between(startsAt, endsAt));

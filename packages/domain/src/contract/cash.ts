@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
-import { trip } from './trips';
+import { trip, tripKind } from './trips';
 import { amount, byId, id, instant, listOf, localDate, paging } from './values';
 
 const cashTotals = z.object({
@@ -22,7 +22,7 @@ export type CashWeek = z.output<typeof cashWeek>;
 
 export const cashEntry = z.object({
   tripId: id,
-  kind: z.enum(['lesson', 'ride']),
+  kind: tripKind,
   startsAt: instant,
   /** Null once the customer has deleted their account. */
   customerName: z.string().nullable(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
 import { position } from './tracking';
-import { providerCard, tripStatus } from './trips';
+import { providerCard, tripKind, tripStatus } from './trips';
 import { byId, id, instant, listOf, phoneNumber, place, requiredText, waiting } from './values';
 
 export const LINK_STATUSES = ['invited', 'accepted', 'revoked'] as const;
@@ -28,7 +28,7 @@ export type FamilyLink = z.input<typeof familyLink>;
 
 const sharedTrip = z.object({
   id,
-  kind: z.enum(['lesson', 'ride']),
+  kind: tripKind,
   status: tripStatus,
   pickup: place.nullable(),
   destination: place.nullable(),

@@ -14,7 +14,9 @@ import {
 } from './values';
 import { CAR_CLASSES, CUSTOM_TYPES, vehicle } from './vehicles';
 
-export const LESSON_STATUSES = [
+export const tripKind = z.enum(['lesson', 'ride']);
+
+const LESSON_STATUSES = [
   'requested',
   'confirmed',
   'en_route',
@@ -143,7 +145,7 @@ export type StatusChange = z.output<typeof statusChange>;
 
 export const tripUnderWay = z.object({
   id,
-  kind: z.enum(['lesson', 'ride']),
+  kind: tripKind,
   status: tripStatus,
   customerName: z.string().nullable(),
   providerName: z.string().nullable(),

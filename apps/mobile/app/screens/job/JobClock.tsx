@@ -1,11 +1,11 @@
 import type { Trip } from '@dlt/domain/contract/trips';
+import { lessonEnd } from '@dlt/domain/jobTimes';
 import { between, MINUTE, SECOND } from '@dlt/domain/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/Text';
 import { useFormats } from '@/hooks/useFormats';
 import { useNow } from '@/hooks/useNow';
-import { endOf } from '@/utils/trips';
 
 function stopwatch(milliseconds: number): string {
   const seconds = Math.floor((milliseconds % MINUTE) / SECOND);
@@ -24,8 +24,8 @@ export function JobClock({ trip }: { trip: Trip }): ReactNode {
       return t('job.waiting', { time: stopwatch(waited) });
     }
     if (trip.kind === 'ride') return null;
-    if (!trip.startedAt) return `${dayAndTime(trip.start)}–${time(endOf(trip))}`;
-    const count = Math.round(between(now, endOf({ ...trip, start: trip.startedAt })) / MINUTE);
+    if (!trip.startedAt) return `${dayAndTime(trip.start)}–${time(lessonEnd(trip))}`;
+    const count = Math.round(between(now, lessonEnd({ ...trip, start: trip.startedAt })) / MINUTE);
     return count > 0 ? t('job.timeLeft', { count }) : t('job.timeUp');
   }
 

@@ -1,4 +1,4 @@
-import { UNDER_WAY } from '@dlt/domain/statuses';
+import { AGREED } from '@dlt/domain/statuses';
 import {
   StackActions,
   useIsFocused,
@@ -19,7 +19,7 @@ export function JobScreen({ route }: StaticScreenProps<{ tripId: string }>): Rea
   const { tripId } = route.params;
   const query = useGetTripQuery({ params: { id: tripId } });
   const trip = visibleData(query);
-  const isWorkable = trip && (trip.status === 'confirmed' || UNDER_WAY.includes(trip.status));
+  const isWorkable = trip && AGREED.includes(trip.status);
   const givesWay = useIsFocused() && isWorkable === false && !query.isFetching;
 
   useEffect(() => {

@@ -1,4 +1,5 @@
 import { note as noteRule } from '@dlt/domain/contract/values';
+import { lessonEnd } from '@dlt/domain/jobTimes';
 import { FREE_CHANGE_HOURS } from '@dlt/domain/lifecycle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,6 @@ import { ListRow } from '@/components/ListRow';
 import { Portrait } from '@/components/Portrait';
 import { Text } from '@/components/Text';
 import { useFormats } from '@/hooks/useFormats';
-import { endOf } from '@/utils/trips';
 import { OtherStarts } from './OtherStarts';
 import { PickupBox } from './PickupBox';
 import type { Booking } from './useBooking';
@@ -80,7 +80,7 @@ function Summary({
         </Row>
         <ListRow
           icon="calendar-outline"
-          title={`${day(start)}, ${time(start)}–${time(endOf({ start, durationMin }))}`}
+          title={`${day(start)}, ${time(start)}–${time(lessonEnd({ start, durationMin }))}`}
           detail={t('trips.lessonOf', { count: durationMin })}
           onPress={onChangeTime}
         />

@@ -1,4 +1,5 @@
 import type { Span } from '@dlt/domain/spans';
+import { BEFORE_SET_OFF } from '@dlt/domain/statuses';
 import type { TripRow } from '../../db/schema/trips';
 import type { Tx } from '../../runtime/context';
 import type { TripReaction } from '../trips/move';
@@ -22,7 +23,7 @@ export const availabilityReaction: TripReaction = async (tx, { before, after }) 
   const { kind, providerId: instructorId, status, startsAt } = after;
   const [released, taken] = [slotHeldBy(before), slotHeldBy(after)];
   if (kind !== 'lesson' || !instructorId) return;
-  if (released === taken && status !== 'requested' && status !== 'confirmed') return;
+  if (released === taken && !BEFORE_SET_OFF.includes(status)) return;
 
   await lockDiary(tx.db, instructorId);
   if (released === taken) return setLeaveReminders(tx, instructorId, startsAt);

@@ -3,6 +3,7 @@ import type { LessonDuration } from '@dlt/domain/contract/lessons';
 import { isInTimeToChange } from '@dlt/domain/lifecycle';
 import { overlaps } from '@dlt/domain/spans';
 import { outOfReach } from '@dlt/domain/starts';
+import { BEFORE_SET_OFF } from '@dlt/domain/statuses';
 import { between, MINUTE } from '@dlt/domain/time';
 import { routeOf } from '@dlt/domain/travel';
 import type { TripRow } from '../../db/schema/trips';
@@ -28,7 +29,7 @@ async function lockChangeableLesson(tx: Tx, actor: Actor, id: string): Promise<T
   const trip = await lockTripOf(tx.db, actor.id, id);
   const lesson = found(trip?.kind === 'lesson' ? trip : null);
   if (lesson.customerId !== actor.id) throw wrongRole();
-  if (lesson.status !== 'requested' && lesson.status !== 'confirmed') throw noLongerChangeable();
+  if (!BEFORE_SET_OFF.includes(lesson.status)) throw noLongerChangeable();
   return lesson;
 }
 

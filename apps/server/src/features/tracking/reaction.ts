@@ -1,6 +1,6 @@
 import { etaMinutes, lateFrom } from '@dlt/domain/eta';
 import { isInTimeToChange } from '@dlt/domain/lifecycle';
-import { BEFORE_PICKUP } from '@dlt/domain/statuses';
+import { AWAITING_CAR } from '@dlt/domain/statuses';
 import { MINUTE, plus } from '@dlt/domain/time';
 import type { TripRow } from '../../db/schema/trips';
 import type { Tx } from '../../runtime/context';
@@ -8,7 +8,7 @@ import type { TripReaction } from '../trips/move';
 import { deleteWait, restartWait, selectPosition } from './queries';
 
 const isAwaited = (trip: TripRow | null): boolean =>
-  trip !== null && (trip.status === 'confirmed' || BEFORE_PICKUP.includes(trip.status));
+  trip !== null && AWAITING_CAR.includes(trip.status);
 
 /** An instructor is due at the lesson's start, and a driver after the drive from where they accept. */
 async function expectedAt({ db, clock, settings }: Tx, trip: TripRow): Promise<Date | null> {

@@ -1,6 +1,6 @@
 import type { Side } from '@dlt/domain/contract/trips';
 import type { Paging } from '@dlt/domain/contract/values';
-import { UNFINISHED } from '@dlt/domain/statuses';
+import { BEFORE_SET_OFF, UNFINISHED } from '@dlt/domain/statuses';
 import { and, asc, desc, eq, inArray, isNotNull, not, or, sql, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import type { Db } from '../../db/database';
@@ -37,7 +37,7 @@ export async function lockTrip(db: Db, id: string): Promise<TripRow | undefined>
 }
 
 export function lockFutureLessons(db: Db, userId: string): Promise<TripRow[]> {
-  return lockTrips(db, and(involving(userId), isOneOf(trips.status, ['requested', 'confirmed'])));
+  return lockTrips(db, and(involving(userId), isOneOf(trips.status, BEFORE_SET_OFF)));
 }
 
 async function lockTrips(db: Db, which: SQL | undefined): Promise<TripRow[]> {

@@ -1,7 +1,7 @@
 import type { lesson, LessonStatus, ride, RideStatus, Side } from '@dlt/domain/contract/trips';
 import type { Page } from '@dlt/domain/contract/values';
 import type { CarClass } from '@dlt/domain/contract/vehicles';
-import { UNDER_WAY } from '@dlt/domain/statuses';
+import { AGREED } from '@dlt/domain/statuses';
 import { between, MINUTE } from '@dlt/domain/time';
 import type { z } from 'zod';
 import { onlyRow } from '../../db/rows';
@@ -38,8 +38,8 @@ function viewOf(
 ): TripView {
   const [customer, provider] = [people.get(trip.customerId), people.get(trip.providerId)];
   const vehicle = trip.vehicle ?? provider?.vehicle;
-  const isBooked = trip.status === 'confirmed' || UNDER_WAY.includes(trip.status);
-  const phoneOf = ({ user }: Person): string | null => (isBooked ? user.phone : null);
+  const isAgreed = AGREED.includes(trip.status);
+  const phoneOf = ({ user }: Person): string | null => (isAgreed ? user.phone : null);
 
   const shared = {
     id: trip.id,

@@ -1,5 +1,6 @@
 import type { Trip } from '@dlt/domain/contract/trips';
 import { SEARCH_LASTS } from '@dlt/domain/dispatch';
+import { lessonEnd } from '@dlt/domain/jobTimes';
 import { UNDER_WAY } from '@dlt/domain/statuses';
 import { between, MINUTE, plus, SECOND } from '@dlt/domain/time';
 import { LinearGradient } from 'expo-linear-gradient';
@@ -14,7 +15,7 @@ import { scalable } from '@/components/Text/scalable';
 import { accentGradient, colours, radii } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
 import { useNow } from '@/hooks/useNow';
-import { endOf, startOf } from '@/utils/trips';
+import { startOf } from '@/utils/trips';
 import { stageOf } from './stage';
 import { useLive } from './useLive';
 
@@ -37,7 +38,7 @@ function useOutlook(trip: Trip): Outlook {
     return { detail: t('tracking.detail.notSetOff', { when: dayAndTime(startOf(trip)) }) };
 
   if (trip.status === 'in_progress') {
-    const end = endOf({ ...trip, start: trip.startedAt ?? trip.start });
+    const end = lessonEnd({ ...trip, start: trip.startedAt ?? trip.start });
     return {
       detail: t('tracking.detail.endsAt', { time: time(end) }),
       minutes: { count: Math.max(0, Math.round(between(now, end) / MINUTE)), until: 'end' },

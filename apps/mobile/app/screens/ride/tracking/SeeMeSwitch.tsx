@@ -1,5 +1,5 @@
 import type { Trip } from '@dlt/domain/contract/trips';
-import { BEFORE_PICKUP } from '@dlt/domain/statuses';
+import { AWAITING_CAR } from '@dlt/domain/statuses';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { announceFailure } from '@/components/Banner';
@@ -17,7 +17,7 @@ export function SeeMeSwitch({
   const { ask } = useLocationAccess();
   const [setVisible] = useSetCustomerVisibleMutation();
   const [wanted, setWanted] = useState(customerVisible);
-  if (status !== 'confirmed' && !BEFORE_PICKUP.includes(status)) return null;
+  if (!AWAITING_CAR.includes(status)) return null;
 
   async function change(visible: boolean): Promise<void> {
     const allowed = !visible || (await ask());

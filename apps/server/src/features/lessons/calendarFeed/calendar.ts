@@ -1,7 +1,8 @@
 import type { Place } from '@dlt/domain/contract/values';
 import type { Formats } from '@dlt/domain/formats';
+import { lessonEnd } from '@dlt/domain/jobTimes';
 import type { Language } from '@dlt/domain/language';
-import { HOUR, MINUTE, plus, SECOND } from '@dlt/domain/time';
+import { HOUR, SECOND } from '@dlt/domain/time';
 import ical, { ICalEventClass, ICalEventStatus, type ICalEventData } from 'ical-generator';
 import type { EntryRow } from '../../../db/schema/availability';
 import type { LessonView } from '../../trips/view';
@@ -37,7 +38,7 @@ function lessonEvent(lesson: LessonView, { language, formats }: Reader): ICalEve
   return {
     id: lesson.id,
     start: lesson.start,
-    end: plus(lesson.start, lesson.durationMin * MINUTE),
+    end: lessonEnd(lesson),
     status: isRequest ? ICalEventStatus.TENTATIVE : ICalEventStatus.CONFIRMED,
     summary: [isRequest ? words.requested : words.lesson, other?.name].filter(Boolean).join(': '),
     description: `${words.cash}: ${formats.money(lesson.priceCash)}`,
