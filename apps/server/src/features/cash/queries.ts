@@ -24,7 +24,7 @@ const completedBy = (db: Db, providerId: string, ...filters: (SQL | undefined)[]
     .leftJoin(users, eq(users.id, trips.customerId))
     .where(and(eq(trips.providerId, providerId), eq(trips.status, 'completed'), ...filters));
 
-export async function selectEntries(
+export async function selectCompleted(
   db: Db,
   providerId: string,
   { start, end }: { start?: Date; end?: Date },

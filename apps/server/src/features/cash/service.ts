@@ -14,7 +14,7 @@ import { todayIn } from '../../runtime/today';
 import { lockTrip, updateTrip } from '../trips/queries';
 import { fareOutOfRange } from '../trips/refusals';
 import { tripView, type TripView } from '../trips/view';
-import { selectEntries, selectUnsettled, type Entry } from './queries';
+import { selectCompleted, selectUnsettled, type Entry } from './queries';
 import { fareIsFinal, notCompleted } from './refusals';
 
 export function entriesBetween(
@@ -22,7 +22,7 @@ export function entriesBetween(
   actor: Actor,
   { from, to }: { from?: LocalDate; to?: LocalDate },
 ): Promise<Entry[]> {
-  return selectEntries(db, actor.id, {
+  return selectCompleted(db, actor.id, {
     start: from ? startOfDay(from, region.timeZone) : undefined,
     end: to ? endOfDay(to, region.timeZone) : undefined,
   });

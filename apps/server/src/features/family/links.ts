@@ -6,8 +6,9 @@ import { found, notFound } from '../../http/refusal';
 import { transaction, wakeAfterCommit, type Context, type Tx } from '../../runtime/context';
 import { comparablePhoneOf } from '../accounts/phone';
 import { notify } from '../notifications/notify';
+import { lockTripOf } from '../trips/queries';
 import { tripShared } from './notices';
-import { lockLink, lockOwnTrip, selectLinksOf, selectNamedLink, updateLink } from './queries';
+import { lockLink, selectLinksOf, selectNamedLink, updateLink } from './queries';
 import { notYetAccepted, tripIsOver } from './refusals';
 import { linkView, type LinkView } from './view';
 
@@ -39,7 +40,8 @@ async function lockOwnLink(tx: Tx, actor: Actor, id: string): Promise<LinkRow> {
 }
 
 async function shareTrip(tx: Tx, actor: Actor, id: string, tripId: string): Promise<void> {
-  const trip = found(await lockOwnTrip(tx.db, tripId, actor.id));
+  const trip = await lockTripOf(tx.db, actor.id, tripId);
+  if (trip?.customerId !== actor.id) throw notFound();
   if (!UNFINISHED.includes(trip.status)) throw tripIsOver();
   const link = await lockOwnLink(tx, actor, id);
   // A link that is always on must not pause itself when this trip ends.

@@ -4,7 +4,6 @@ import type { Db } from '../../db/database';
 import { onlyRow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { familyLinks, invitationTries, type LinkRow } from '../../db/schema/family';
-import { trips, type TripRow } from '../../db/schema/trips';
 
 export type NamedLink = LinkRow & { ownerName: string; viewerName: string | null };
 
@@ -100,17 +99,4 @@ export async function countWrongTry(db: Db, link: LinkRow, userId: string): Prom
       target: [invitationTries.linkId, invitationTries.userId],
       set: { wrongTries: sql`${invitationTries.wrongTries} + 1` },
     });
-}
-
-export async function lockOwnTrip(
-  db: Db,
-  id: string,
-  customerId: string,
-): Promise<TripRow | undefined> {
-  const [trip] = await db
-    .select()
-    .from(trips)
-    .where(and(eq(trips.id, id), eq(trips.customerId, customerId)))
-    .for('no key update');
-  return trip;
 }

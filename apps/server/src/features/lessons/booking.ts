@@ -18,9 +18,10 @@ import { requireWithinRegion } from '../places/withinRegion';
 import { announceMove } from '../trips/announce';
 import type { TripMove } from '../trips/move';
 import { newPickupCode } from '../trips/pickupCode';
+import { insertTrip } from '../trips/queries';
 import { tripView, type LessonView } from '../trips/view';
 import { listedInstructor, readDiary, serves, type Learner } from './diaries';
-import { insertLesson, selectUnfinishedLessons } from './diaryQueries';
+import { selectUnfinishedLessons } from './diaryQueries';
 import type { InstructorRow } from './instructorQueries';
 import { lessonNotice, type LessonNews } from './notices';
 import {
@@ -133,7 +134,8 @@ export function bookLesson(
   if (instructorId === actor.id) throw ownLesson();
   return transaction(ctx, async (tx) => {
     const sides = await lockSides(tx, actor, instructorId);
-    const after = await insertLesson(tx.db, {
+    const after = await insertTrip(tx.db, {
+      kind: 'lesson',
       ...(await requestTime(tx, sides, details)),
       ...placesAndNote(details),
       customerId: actor.id,

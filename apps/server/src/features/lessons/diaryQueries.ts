@@ -4,7 +4,6 @@ import { UNFINISHED } from '@dlt/domain/statuses';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { epochMs, jsonStatement } from '../../db/jsonStatement';
-import { onlyRow } from '../../db/rows';
 import { privateEntries as entries, slots } from '../../db/schema/availability';
 import { isOneOf } from '../../db/schema/columns';
 import { trips, type TripRow } from '../../db/schema/trips';
@@ -87,16 +86,4 @@ export async function selectUnfinishedLessons(db: Db, customerId: string): Promi
         eq(trips.kind, 'lesson'),
       ),
     );
-}
-
-export async function insertLesson(
-  db: Db,
-  lesson: Omit<typeof trips.$inferInsert, 'kind'>,
-): Promise<TripRow> {
-  return onlyRow(
-    await db
-      .insert(trips)
-      .values({ ...lesson, kind: 'lesson' })
-      .returning(),
-  );
 }

@@ -4,7 +4,6 @@ import type { OfferStatus } from '@dlt/domain/dispatch';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
-import { onlyRow } from '../../db/rows';
 import { isOneOf } from '../../db/schema/columns';
 import { providers } from '../../db/schema/providers';
 import { positions } from '../../db/schema/tracking';
@@ -23,10 +22,6 @@ export const isSearching = (trip: TripRow | null | undefined): trip is Searching
   trip?.status === 'searching';
 
 const isLive = isOneOf(offers.status, ['live']);
-
-export async function insertRide(db: Db, ride: typeof trips.$inferInsert): Promise<TripRow> {
-  return onlyRow(await db.insert(trips).values(ride).returning());
-}
 
 export async function lockRideIfFree(db: Db, id: string): Promise<TripRow | undefined> {
   const [ride] = await db

@@ -14,8 +14,8 @@ import { transaction, type Context } from '../../runtime/context';
 import { requireWithinRegion } from '../places/withinRegion';
 import { announceMove } from '../trips/announce';
 import { newPickupCode } from '../trips/pickupCode';
+import { insertTrip } from '../trips/queries';
 import { tripView, type RideView } from '../trips/view';
-import { insertRide } from './queries';
 import { customTypeMissing, goingNowhere, rideUnfinished, tooFar } from './refusals';
 
 type RideRequest = z.output<typeof rideEndpoints.requestRide.body>;
@@ -53,7 +53,7 @@ export async function requestRide(
   const ride = await transaction(ctx, async (tx) => {
     const now = tx.clock.now();
     await lockUser(tx.db, actor.id);
-    const after = await insertRide(tx.db, {
+    const after = await insertTrip(tx.db, {
       kind: 'ride',
       status: 'searching',
       dueAt: plus(now, SEARCH_LASTS),

@@ -1,16 +1,11 @@
 import { and, eq, isNotNull, not } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { positions, waits, type PositionRow } from '../../db/schema/tracking';
-import { trips, type TripRow } from '../../db/schema/trips';
+import { trips } from '../../db/schema/trips';
 
 export async function selectPosition(db: Db, userId: string): Promise<PositionRow | undefined> {
   const [position] = await db.select().from(positions).where(eq(positions.userId, userId));
   return position;
-}
-
-export async function selectTrip(db: Db, id: string): Promise<TripRow | undefined> {
-  const [trip] = await db.select().from(trips).where(eq(trips.id, id));
-  return trip;
 }
 
 export async function updateCustomerVisible(

@@ -4,9 +4,10 @@ import { waits } from '../../db/schema/tracking';
 import { transaction, type Context, type Tx } from '../../runtime/context';
 import { deadline } from '../../runtime/deadlines';
 import { notify } from '../notifications/notify';
+import { selectTrip } from '../trips/queries';
 import type { Job } from './batchQueries';
 import { nearlyThere, runningLate } from './notices';
-import { claimNews, selectTrip, type News } from './queries';
+import { claimNews, type News } from './queries';
 
 const NOTICES = { near: nearlyThere, late: runningLate };
 

@@ -4,16 +4,18 @@ import type { Db } from '../../db/database';
 import type { TripRow } from '../../db/schema/trips';
 import type { Refusal } from '../../http/refusal';
 import { wakeAfterCommit, type Tx } from '../../runtime/context';
+import { selectUser } from '../accounts/queries';
 import { notify } from '../notifications/notify';
 import { codeLockedNotice } from './notices';
-import { updateTrip, wantsPickupCode } from './queries';
+import { updateTrip } from './queries';
 import { codeLocked, codeRequired, codeWrong } from './refusals';
 
 const TRIES = 5;
 
 /** The code for a new trip, if this customer has switched codes on. */
 export async function newPickupCode(db: Db, customerId: string): Promise<string | null> {
-  if (!(await wantsPickupCode(db, customerId))) return null;
+  const customer = await selectUser(db, customerId);
+  if (!customer?.pickupCode) return null;
   return String(randomInt(10 ** PICKUP_CODE_DIGITS)).padStart(PICKUP_CODE_DIGITS, '0');
 }
 

@@ -14,6 +14,15 @@ import { following } from '../../http/paging';
 export const involving = (userId: string): SQL | undefined =>
   or(eq(trips.customerId, userId), eq(trips.providerId, userId));
 
+export async function insertTrip(db: Db, trip: typeof trips.$inferInsert): Promise<TripRow> {
+  return onlyRow(await db.insert(trips).values(trip).returning());
+}
+
+export async function selectTrip(db: Db, id: string): Promise<TripRow | undefined> {
+  const [trip] = await db.select().from(trips).where(eq(trips.id, id));
+  return trip;
+}
+
 export async function selectTripOf(
   db: Db,
   userId: string,
@@ -98,11 +107,6 @@ export async function selectPeopleOn(db: Db, rows: TripRow[]): Promise<Map<strin
     .leftJoin(vehicles, eq(vehicles.providerId, users.id))
     .where(inArray(users.id, [...new Set(ids.filter((id) => id !== null))]));
   return new Map(people.map((person) => [person.user.id, person]));
-}
-
-export async function wantsPickupCode(db: Db, userId: string): Promise<boolean> {
-  const [user] = await db.select({ on: users.pickupCode }).from(users).where(eq(users.id, userId));
-  return user?.on ?? false;
 }
 
 export async function selectRatingsOn(db: Db, rows: TripRow[]): Promise<Map<string, RatingRow>> {

@@ -1,11 +1,12 @@
 import type { Language } from '@dlt/domain/language';
 import type { Span } from '@dlt/domain/spans';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../../db/database';
 import { users } from '../../../db/schema/accounts';
 import { calendarFeeds } from '../../../db/schema/availability';
 import { trips, type TripRow } from '../../../db/schema/trips';
 import { isLessonDuring } from '../../availability/commitmentQueries';
+import { involving } from '../../trips/queries';
 
 type Feed = typeof calendarFeeds.$inferSelect;
 
@@ -41,8 +42,6 @@ export async function selectOwnLessons(db: Db, userId: string, span: Span): Prom
   return db
     .select()
     .from(trips)
-    .where(
-      and(or(eq(trips.customerId, userId), eq(trips.providerId, userId)), isLessonDuring(span)),
-    )
+    .where(and(involving(userId), isLessonDuring(span)))
     .orderBy(trips.startsAt);
 }
