@@ -1,7 +1,7 @@
 import { DAY, latest } from './time';
 
 export const INVITATION_LIFETIME = 7 * DAY;
-export const INVITATION_CODE_LENGTH = 6;
+export const INVITATION_CODE_DIGITS = 6;
 
 const TRIES_PER_ACCOUNT = 5;
 const TRIES_IN_ALL = 25;

@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import type { Access } from '@dlt/domain/contract/endpoint';
 import type { ProviderKind } from '@dlt/domain/contract/providers';
 import { sql } from 'drizzle-orm';
@@ -9,6 +8,7 @@ import { jsonStatement } from '../db/jsonStatement';
 import { accounts, sessions, users } from '../db/schema/accounts';
 import { providers } from '../db/schema/providers';
 import type { Context } from '../runtime/context';
+import { hashToken } from '../runtime/secrets';
 import { profileMissing, signedOut, wrongRole } from './refusal';
 
 /** The person behind a request. */
@@ -18,8 +18,6 @@ export interface Actor {
   hasProfile: boolean;
   providerKind: ProviderKind | null;
 }
-
-export const hashToken = (token: string): string => hash('sha256', token, 'base64url');
 
 export function tokenHashOf(request: FastifyRequest): string | undefined {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

@@ -1,6 +1,6 @@
 import { familyEndpoints } from '@dlt/domain/contract/family';
 import { problem } from '@dlt/domain/contract/problems';
-import { readCode, INVITATION_CODE_LENGTH } from '@dlt/domain/family';
+import { readCode, INVITATION_CODE_DIGITS } from '@dlt/domain/family';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -11,12 +11,12 @@ import { useAcceptInvitationMutation } from '@/store/family';
 
 // A missed digit is caught here, so that it costs no try.
 const codeForm = familyEndpoints.acceptInvitation.body.refine(
-  ({ code }) => readCode(code).length === INVITATION_CODE_LENGTH,
+  ({ code }) => readCode(code).length === INVITATION_CODE_DIGITS,
   {
     path: ['code'],
     ...problem({
-      en: `The code has ${INVITATION_CODE_LENGTH} digits.`,
-      es: `El código tiene ${INVITATION_CODE_LENGTH} dígitos.`,
+      en: `The code has ${INVITATION_CODE_DIGITS} digits.`,
+      es: `El código tiene ${INVITATION_CODE_DIGITS} dígitos.`,
     }),
   },
 );

@@ -1,7 +1,6 @@
-import { randomInt } from 'node:crypto';
 import {
   codeTriesLeft,
-  INVITATION_CODE_LENGTH,
+  INVITATION_CODE_DIGITS,
   INVITATION_LIFETIME,
   readCode,
 } from '@dlt/domain/family';
@@ -12,6 +11,7 @@ import type { LinkRow } from '../../db/schema/family';
 import type { Actor } from '../../http/gate';
 import { found, notFound, Refusal } from '../../http/refusal';
 import { transaction, type Context, type Tx } from '../../runtime/context';
+import { newCode } from '../../runtime/secrets';
 import { comparablePhone, comparablePhoneOf } from '../accounts/phone';
 import { notify } from '../notifications/notify';
 import { revoke } from './links';
@@ -31,9 +31,6 @@ import { linkView, type LinkView } from './view';
 
 const MAX_LINKS = 20;
 
-const newCode = (): string =>
-  Array.from({ length: INVITATION_CODE_LENGTH }, () => randomInt(10)).join('');
-
 /** Never looks the number up, so nothing can tell whether it is registered. */
 export function invite(ctx: Context, actor: Actor, invitePhone: string): Promise<LinkView> {
   const addressee = comparablePhone(invitePhone, ctx.region.country);
@@ -49,7 +46,7 @@ export function invite(ctx: Context, actor: Actor, invitePhone: string): Promise
       invitePhone,
       addressee,
       status: 'invited',
-      code: newCode(),
+      code: newCode(INVITATION_CODE_DIGITS),
       endsAt: plus(tx.clock.now(), INVITATION_LIFETIME),
     });
     return linkView(actor, await selectNamedLink(tx.db, id));

@@ -1,9 +1,9 @@
-import { randomInt } from 'node:crypto';
 import { PICKUP_CODE_DIGITS, type Trip } from '@dlt/domain/contract/trips';
 import type { Db } from '../../db/database';
 import type { TripRow } from '../../db/schema/trips';
 import type { Refusal } from '../../http/refusal';
 import { wakeAfterCommit, type Tx } from '../../runtime/context';
+import { newCode } from '../../runtime/secrets';
 import { selectUser } from '../accounts/queries';
 import { notify } from '../notifications/notify';
 import { codeLockedNotice } from './notices';
@@ -15,8 +15,7 @@ const TRIES = 5;
 /** The code for a new trip, if this customer has switched codes on. */
 export async function newPickupCode(db: Db, customerId: string): Promise<string | null> {
   const customer = await selectUser(db, customerId);
-  if (!customer?.pickupCode) return null;
-  return String(randomInt(10 ** PICKUP_CODE_DIGITS)).padStart(PICKUP_CODE_DIGITS, '0');
+  return customer?.pickupCode ? newCode(PICKUP_CODE_DIGITS) : null;
 }
 
 export function pickupCheckOf(trip: TripRow): Trip['pickupCheck'] {

@@ -1,18 +1,17 @@
-import { randomBytes } from 'node:crypto';
 import { requestFor } from '@dlt/domain/contract/client';
 import { spanOf, widen } from '@dlt/domain/spans';
 import { DAY } from '@dlt/domain/time';
-import { hashToken, type Actor } from '../../../http/gate';
+import type { Actor } from '../../../http/gate';
 import { found } from '../../../http/refusal';
 import { formatsOf } from '../../../region/formats';
 import type { Context } from '../../../runtime/context';
+import { hashToken, newToken } from '../../../runtime/secrets';
 import { selectEntries } from '../../availability/commitmentQueries';
 import { DIARY_REACH } from '../../availability/editing';
 import { tripViews, type LessonView } from '../../trips/view';
 import { calendarOf } from './calendar';
 import { saveFeed, selectFeed, selectFeedOwner, selectOwnLessons } from './queries';
 
-const SECRET_BYTES = 32;
 const HISTORY = 30 * DAY;
 
 export async function feedStatus(
@@ -27,7 +26,7 @@ export async function renewFeed(
   { db, clock }: Context,
   actor: Actor,
 ): Promise<{ createdAt: Date; path: string }> {
-  const secret = randomBytes(SECRET_BYTES).toString('base64url');
+  const secret = newToken();
   const createdAt = clock.now();
   await saveFeed(db, { userId: actor.id, secretHash: hashToken(secret), createdAt });
   return { createdAt, path: requestFor('readCalendarFeed', { params: { secret } }).url };
