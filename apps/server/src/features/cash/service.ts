@@ -2,17 +2,15 @@ import { endOfDay, mondayOf, startOfDay, sundayOf, type LocalDate } from '@dlt/d
 import { cashWeekOf } from '@dlt/domain/cash';
 import type { CashRecord, CashWeek } from '@dlt/domain/contract/cash';
 import type { Page, Paging } from '@dlt/domain/contract/values';
-import { fareRange, isFareInRange } from '@dlt/domain/fares';
 import { roundMoney } from '@dlt/domain/money';
 import type { TripRow } from '../../db/schema/trips';
 import type { Actor } from '../../http/gate';
 import { pageOf, timeCursor } from '../../http/paging';
 import { notFound } from '../../http/refusal';
-import { formatsOf } from '../../region/formats';
 import { transaction, type Context } from '../../runtime/context';
 import { todayIn } from '../../runtime/today';
+import { finalFare } from '../trips/finalFare';
 import { lockTrip, updateTrip } from '../trips/queries';
-import { fareOutOfRange } from '../trips/refusals';
 import { tripView, type TripView } from '../trips/view';
 import { selectCompleted, selectUnsettled, type Entry } from './queries';
 import { fareIsFinal, notCompleted } from './refusals';
@@ -45,14 +43,10 @@ export async function unsettledTrips(
 
 /** Only a ride that was closed for its driver is still without a fare. */
 function cashDueOf({ region }: Context, trip: TripRow, fareCash?: number): number {
-  const fare = fareCash === undefined ? trip.cashDue : roundMoney(fareCash, region.currency);
-  if (trip.cashDue !== null) {
-    if (fare !== trip.cashDue) throw fareIsFinal();
-    return trip.cashDue;
-  }
-  const range = fareRange(trip.quote, region.currency);
-  if (fare === null || !isFareInRange(fare, range)) throw fareOutOfRange(range, formatsOf(region));
-  return fare;
+  if (trip.cashDue === null) return finalFare(region, trip, fareCash);
+  if (fareCash !== undefined && roundMoney(fareCash, region.currency) !== trip.cashDue)
+    throw fareIsFinal();
+  return trip.cashDue;
 }
 
 export function recordCash(

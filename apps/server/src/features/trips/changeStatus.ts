@@ -1,5 +1,4 @@
 import { NO_SHOW, type Side, type StatusChange } from '@dlt/domain/contract/trips';
-import { fareRange, isFareInRange } from '@dlt/domain/fares';
 import { noShowFrom } from '@dlt/domain/jobTimes';
 import { cancelNeedsReason, everMoves, mayMove } from '@dlt/domain/lifecycle';
 import { roundMoney } from '@dlt/domain/money';
@@ -9,11 +8,11 @@ import type { Actor } from '../../http/gate';
 import { found, Refusal, wrongRole } from '../../http/refusal';
 import { formatsOf } from '../../region/formats';
 import { transaction, wakeAfterCommit, type Context } from '../../runtime/context';
+import { finalFare } from './finalFare';
 import { moveTrip, type TripChange } from './moveTrip';
 import { tryPickupCode } from './pickupCode';
 import { lockTripOf, updateTrip } from './queries';
 import {
-  fareOutOfRange,
   lessonStillAhead,
   noShowTooEarly,
   noShowWithoutWaiting,
@@ -30,17 +29,15 @@ const SEARCH_AGAIN: TripChange = {
 };
 
 function completion({ region, clock }: Context, trip: TripRow, asked: StatusChange): TripChange {
-  const exact = (amount: number | undefined): number | null =>
-    amount === undefined ? null : roundMoney(amount, region.currency);
-  const completed = { status: 'completed', cashReceived: exact(asked.cashReceived) } as const;
+  const cashReceived =
+    asked.cashReceived === undefined ? null : roundMoney(asked.cashReceived, region.currency);
+  const completed = { status: 'completed', cashReceived } as const;
 
   if (trip.kind === 'lesson') {
     if (!trip.startedAt && clock.now() < trip.startsAt) throw lessonStillAhead();
     return completed;
   }
-  const [fare, range] = [exact(asked.fareCash), fareRange(trip.quote, region.currency)];
-  if (fare === null || !isFareInRange(fare, range)) throw fareOutOfRange(range, formatsOf(region));
-  return { ...completed, cashDue: fare };
+  return { ...completed, cashDue: finalFare(region, trip, asked.fareCash) };
 }
 
 function cancellation(ctx: Context, trip: TripRow, side: Side, reason?: string): TripChange {
