@@ -2,7 +2,6 @@ import { ACTIVE } from '@dlt/domain/statuses';
 import { lockUser } from '../../db/locks';
 import type { TripRow } from '../../db/schema/trips';
 import type { Actor } from '../../http/gate';
-import { Refusal } from '../../http/refusal';
 import { transaction, wakeAfterCommit, type Context, type Tx } from '../../runtime/context';
 import { lockWeeklyHours } from '../availability/hoursQueries';
 import { lockProvider } from '../providers/queries';
@@ -20,12 +19,7 @@ import {
 } from './deletionQueries';
 import { comparablePhone } from './phone';
 import { selectUser, type UserRow } from './queries';
-
-const tripActive = (): Refusal =>
-  new Refusal(409, 'trip_active', {
-    en: 'You have an active trip. You can delete your account once it has ended.',
-    es: 'Tienes un viaje activo. Podrás eliminar tu cuenta cuando haya terminado.',
-  });
+import { tripActive } from './refusals';
 
 /** Takes the locks in the order that every transaction keeps. No trip of theirs can start after it. */
 async function lockAllOf({ db }: Tx, id: string): Promise<Pick<TripRow, 'status'>[]> {

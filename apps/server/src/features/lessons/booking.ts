@@ -25,16 +25,17 @@ import { selectUnfinishedLessons } from './diaryQueries';
 import type { InstructorRow } from './instructorQueries';
 import { lessonNotice, type LessonNews } from './notices';
 import {
-  MAX_UNANSWERED,
   outsideServiceArea,
   ownLesson,
   priceChanged,
   refusalFor,
-  tooManyRequests,
+  tooManyUnanswered,
 } from './refusals';
 
 type Booking = z.output<typeof lessonEndpoints.bookLesson.body>;
 export type LessonDetails = Omit<Booking, 'instructorId'>;
+
+const MAX_UNANSWERED = 10;
 
 export interface Sides {
   instructor: InstructorRow;
@@ -93,7 +94,7 @@ export async function requestTime(tx: Tx, sides: Sides, details: LessonDetails):
   const unanswered = learner.lessons.filter(
     ({ id, status }) => status === 'requested' && id !== learner.changing?.id,
   );
-  if (unanswered.length >= MAX_UNANSWERED) throw tooManyRequests();
+  if (unanswered.length >= MAX_UNANSWERED) throw tooManyUnanswered(MAX_UNANSWERED);
 
   const now = tx.clock.now();
   return {

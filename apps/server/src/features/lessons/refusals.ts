@@ -5,9 +5,6 @@ import { Refusal } from '../../http/refusal';
 import type { LocalFormats } from '../../region/formats';
 import type { Terms } from './instructorQueries';
 
-export const MAX_LISTED_DAYS = 120;
-export const MAX_UNANSWERED = 10;
-
 export function refusalFor(obstacle: Obstacle, { noticeHours }: Terms): Refusal {
   const reasons: Record<Obstacle, Localized & { status: number }> = {
     slot_taken: { status: 409, en: 'Slot just taken', es: 'Esa hora se acaba de reservar' },
@@ -68,10 +65,10 @@ export const priceChanged = (priceCash: number, { en, es }: LocalFormats): Refus
     { priceCash },
   );
 
-export const tooManyRequests = (): Refusal =>
+export const tooManyUnanswered = (limit: number): Refusal =>
   new Refusal(422, 'too_many_unanswered', {
-    en: `You have ${MAX_UNANSWERED} requests waiting for an answer. Wait for one, or cancel one.`,
-    es: `Tienes ${MAX_UNANSWERED} solicitudes sin responder. Espera una respuesta o cancela una.`,
+    en: `You have ${limit} requests waiting for an answer. Wait for one, or cancel one.`,
+    es: `Tienes ${limit} solicitudes sin responder. Espera una respuesta o cancela una.`,
   });
 
 export const ownLesson = (): Refusal =>
@@ -92,13 +89,13 @@ export const noLongerChangeable = (): Refusal =>
     es: 'Esta clase está en marcha o ha terminado, así que ya no se puede cambiar.',
   });
 
-export const badDates = (): Refusal =>
+export const badDates = (maxDays: number): Refusal =>
   new Refusal(
     422,
     'bad_dates',
     {
-      en: `Ask for 1 to ${MAX_LISTED_DAYS} days, with the earlier date first.`,
-      es: `Pide de 1 a ${MAX_LISTED_DAYS} días, con la fecha más temprana primero.`,
+      en: `Ask for 1 to ${maxDays} days, with the earlier date first.`,
+      es: `Pide de 1 a ${maxDays} días, con la fecha más temprana primero.`,
     },
     { field: 'to' },
   );

@@ -13,9 +13,11 @@ import { found } from '../../http/refusal';
 import type { Context } from '../../runtime/context';
 import { listedInstructor, readDiary, serves } from './diaries';
 import { selectUnfinishedLessons } from './diaryQueries';
-import { badDates, MAX_LISTED_DAYS } from './refusals';
+import { badDates } from './refusals';
 
 type Endpoint = typeof instructorEndpoints.listStarts;
+
+const MAX_LISTED_DAYS = 120;
 
 export function pointOf(lat?: number, lon?: number): Point | null {
   return lat === undefined || lon === undefined ? null : { lat, lon };
@@ -29,7 +31,7 @@ export async function listStarts(
 ): Promise<z.output<Endpoint['reply']>> {
   const { from, to, durationMin, moving } = query;
   const { timeZone } = ctx.region;
-  if (to < from || daysBetween(from, to) >= MAX_LISTED_DAYS) throw badDates();
+  if (to < from || daysBetween(from, to) >= MAX_LISTED_DAYS) throw badDates(MAX_LISTED_DAYS);
 
   const instructor = await listedInstructor(ctx, instructorId);
   const route = routeOf(pointOf(query.lat, query.lon), pointOf(query.dropOffLat, query.dropOffLon));

@@ -1,9 +1,10 @@
 import type { SavedPickup, savedPickupForm } from '@dlt/domain/contract/pickups';
 import type { Place } from '@dlt/domain/contract/values';
+import { uniqBy } from 'es-toolkit';
 import type { z } from 'zod';
 import { lockUser } from '../../db/locks';
 import type { Actor } from '../../http/gate';
-import { found, Refusal } from '../../http/refusal';
+import { found } from '../../http/refusal';
 import { transaction, type Context } from '../../runtime/context';
 import { requireWithinRegion } from '../places/withinRegion';
 import {
@@ -14,6 +15,7 @@ import {
   selectPickups,
   updatePickup,
 } from './queries';
+import { tooManySaved } from './refusals';
 
 type PickupForm = z.output<typeof savedPickupForm>;
 
@@ -21,18 +23,12 @@ const MAX_SAVED = 30;
 const RECENT_PLACES = 5;
 const RECENT_TRIPS = 30;
 
-const tooManySaved = (): Refusal =>
-  new Refusal(422, 'too_many_pickups', {
-    en: `You can save up to ${MAX_SAVED} places. Remove one first.`,
-    es: `Puedes guardar hasta ${MAX_SAVED} lugares. Elimina uno primero.`,
-  });
-
 export function addPickup(ctx: Context, actor: Actor, form: PickupForm): Promise<SavedPickup> {
   requireWithinRegion(ctx.region, form.place, 'place');
   return transaction(ctx, async ({ db }) => {
     await lockUser(db, actor.id);
     const saved = await selectPickups(db, actor.id);
-    if (saved.length >= MAX_SAVED) throw tooManySaved();
+    if (saved.length >= MAX_SAVED) throw tooManySaved(MAX_SAVED);
     if (form.isDefault) await clearDefault(db, actor.id);
     return insertPickup(db, { ...form, userId: actor.id, note: form.note || null });
   });
@@ -63,8 +59,6 @@ export async function recentPlaces({ db }: Context, actor: Actor): Promise<Place
   const places = stops
     .flatMap(({ destination, pickup }) => [destination, pickup])
     .filter((place) => place !== null);
-  const isFirstOfItsName = (place: Place, index: number): boolean =>
-    places.findIndex(({ label, address }) => label === place.label && address === place.address) ===
-    index;
-  return places.filter(isFirstOfItsName).slice(0, RECENT_PLACES);
+  const distinct = uniqBy(places, ({ label, address }) => JSON.stringify([label, address]));
+  return distinct.slice(0, RECENT_PLACES);
 }
