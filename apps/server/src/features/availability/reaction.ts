@@ -2,7 +2,7 @@ import type { Span } from '@dlt/domain/spans';
 import { BEFORE_SET_OFF } from '@dlt/domain/statuses';
 import type { TripRow } from '../../db/schema/trips';
 import type { Tx } from '../../runtime/context';
-import type { TripReaction } from '../trips/move';
+import type { TripReaction } from '../trips/tripReaction';
 import { deleteLeaveReminder, IN_THE_DIARY } from './commitmentQueries';
 import { setLeaveReminders } from './leaveReminders';
 import { cutOutBookedSlot, refreshOpenSlots } from './openSlots';

@@ -2,7 +2,7 @@ import { ABOARD, ACTIVE, UNFINISHED } from '@dlt/domain/statuses';
 import type { LinkRow } from '../../db/schema/family';
 import { wakeAfterCommit } from '../../runtime/context';
 import { notify } from '../notifications/notify';
-import type { TripMove, TripReaction } from '../trips/move';
+import type { TripMove, TripReaction } from '../trips/tripReaction';
 import { sharingFor, switchSharing } from './links';
 import { tripCalledOff, tripCompleted, tripShared, tripStarted, type TripNotice } from './notices';
 import { lockAcceptedLinks } from './queries';

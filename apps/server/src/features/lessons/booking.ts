@@ -16,14 +16,14 @@ import { lockDiary } from '../availability/slotQueries';
 import { notify } from '../notifications/notify';
 import { requireWithinRegion } from '../places/withinRegion';
 import { announceMove } from '../trips/announce';
-import type { TripMove } from '../trips/move';
 import { newPickupCode } from '../trips/pickupCode';
 import { insertTrip } from '../trips/queries';
+import type { TripMove } from '../trips/tripReaction';
 import { tripView, type LessonView } from '../trips/view';
-import { listedInstructor, readDiary, serves, type Learner } from './diaries';
 import { selectUnfinishedLessons } from './diaryQueries';
 import type { InstructorRow } from './instructorQueries';
 import { lessonNotice, type LessonNews } from './notices';
+import { listedInstructor, readDiary, serves, type Learner } from './readDiary';
 import {
   outsideServiceArea,
   ownLesson,

@@ -22,7 +22,7 @@ import {
   type LessonDetails,
   type Sides,
 } from './booking';
-import { readDiary } from './diaries';
+import { readDiary } from './readDiary';
 import { noLongerChangeable, refusalFor, tooLateToMove } from './refusals';
 
 async function lockChangeableLesson(tx: Tx, actor: Actor, id: string): Promise<TripRow> {

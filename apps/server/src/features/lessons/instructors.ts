@@ -9,7 +9,6 @@ import { badCursor, pageOf } from '../../http/paging';
 import type { Context } from '../../runtime/context';
 import { todayIn } from '../../runtime/today';
 import { photoUrlOf, providerCardOf } from '../providers/card';
-import { listedInstructor, serves } from './diaries';
 import { selectUnfinishedLessons } from './diaryQueries';
 import {
   selectCandidates,
@@ -20,6 +19,7 @@ import {
   type InstructorRow,
 } from './instructorQueries';
 import { huntNextStarts, type Hunt } from './nextStarts';
+import { listedInstructor, serves } from './readDiary';
 import { pointOf } from './starts';
 
 type Endpoints = typeof instructorEndpoints;

@@ -1,9 +1,9 @@
 import { freeStarts, nextQuarter, type Wish } from '@dlt/domain/starts';
 import { HOUR } from '@dlt/domain/time';
 import type { Context } from '../../runtime/context';
-import { diaryOf, windowOn, type Learner } from './diaries';
 import { selectDiaryTime } from './diaryQueries';
 import type { Candidate } from './instructorQueries';
+import { diaryOf, windowOn, type Learner } from './readDiary';
 
 const FIRST_STRIDE = HOUR;
 const STRIDE_GROWTH = 8;

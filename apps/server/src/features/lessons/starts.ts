@@ -11,8 +11,8 @@ import type { Actor } from '../../http/gate';
 import { wholeList } from '../../http/paging';
 import { found } from '../../http/refusal';
 import type { Context } from '../../runtime/context';
-import { listedInstructor, readDiary, serves } from './diaries';
 import { selectUnfinishedLessons } from './diaryQueries';
+import { listedInstructor, readDiary, serves } from './readDiary';
 import { badDates } from './refusals';
 
 type Endpoint = typeof instructorEndpoints.listStarts;

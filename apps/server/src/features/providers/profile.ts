@@ -14,7 +14,7 @@ import { cannotWorkLapsed, notVerified, unpayablePrice } from './refusals';
 
 export type Profile = z.output<typeof providerProfile>;
 
-export function profileOf(provider: ProviderRecord): Profile {
+export function providerProfileOf(provider: ProviderRecord): Profile {
   return {
     ...provider,
     ratingAvg: ratingAvgOf(provider),
@@ -23,7 +23,7 @@ export function profileOf(provider: ProviderRecord): Profile {
 }
 
 export async function myProfile({ db }: Context, actor: Pick<Actor, 'id'>): Promise<Profile> {
-  return profileOf(found(await selectProvider(db, actor.id)));
+  return providerProfileOf(found(await selectProvider(db, actor.id)));
 }
 
 export function requirePayablePrices({ currency }: Region, terms: Partial<ProviderTerms>): void {

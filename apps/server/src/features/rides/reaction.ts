@@ -1,4 +1,4 @@
-import type { TripReaction } from '../trips/move';
+import type { TripReaction } from '../trips/tripReaction';
 import { dispatch, endOffer } from './dispatch';
 import { isSearching } from './queries';
 

@@ -4,7 +4,7 @@ import { AWAITING_CAR } from '@dlt/domain/statuses';
 import { MINUTE, plus } from '@dlt/domain/time';
 import type { TripRow } from '../../db/schema/trips';
 import type { Tx } from '../../runtime/context';
-import type { TripReaction } from '../trips/move';
+import type { TripReaction } from '../trips/tripReaction';
 import { deleteWait, restartWait, selectPosition } from './queries';
 
 const isAwaited = (trip: TripRow | null): boolean =>

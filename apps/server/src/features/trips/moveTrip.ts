@@ -17,7 +17,7 @@ import type { Tx } from '../../runtime/context';
 import { announceMove } from './announce';
 import { selectPeopleOn, updateTrip, type Person } from './queries';
 import { alreadyOnAJob } from './refusals';
-import { tellOfMove } from './tell';
+import { tellOfMove } from './tellOfMove';
 
 export type TripChange = Partial<TripRow> & { status: TripStatus };
 

@@ -3,7 +3,7 @@ import { changesSince } from '@dlt/domain/verification';
 import type { z } from 'zod';
 import { found } from '../../../http/refusal';
 import type { Context } from '../../../runtime/context';
-import { profileOf } from '../profile';
+import { providerProfileOf } from '../profile';
 import { selectProvider, type ProviderRecord } from '../queries';
 import { wasEverVerified } from '../standing';
 import { selectDuplicates } from './queries';
@@ -25,7 +25,7 @@ function changesIn(provider: ProviderRecord): Change[] {
 export async function fileOn({ db }: Context, userId: string): Promise<ReviewFile> {
   const provider = found(await selectProvider(db, userId));
   return {
-    ...profileOf(provider),
+    ...providerProfileOf(provider),
     changes: changesIn(provider),
     duplicates: await selectDuplicates(db, userId, provider.application?.credentials ?? provider),
   };
