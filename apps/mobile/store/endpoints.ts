@@ -23,6 +23,8 @@ type Read<Name extends EndpointName> = QueryDefinition<
   'api'
 >;
 
+/** For positions and offers, whose answers also change with time alone, which wakes no poll. */
+export const SHORT_WAIT_SECONDS = 5;
 const POLL_RETRY_DELAY = 2 * SECOND;
 
 function withQuery<Name extends EndpointName>(arg: Arg<Name>, more: object = {}): Input<Name> {

@@ -1,7 +1,5 @@
 import { api } from './api';
-import { read, readLive, write } from './endpoints';
-
-const LOCATION_WAIT_SECONDS = 5;
+import { read, readLive, SHORT_WAIT_SECONDS, write } from './endpoints';
 
 export const {
   useListFamilyLinksQuery,
@@ -18,6 +16,6 @@ export const {
     acceptInvitation: write(build, 'acceptInvitation', ['Family']),
     setSharing: write(build, 'setSharing', ['Family']),
     endFamilyLink: write(build, 'endFamilyLink', ['Family']),
-    getFamilyLocation: readLive(build, 'getFamilyLocation', LOCATION_WAIT_SECONDS),
+    getFamilyLocation: readLive(build, 'getFamilyLocation', SHORT_WAIT_SECONDS),
   }),
 });

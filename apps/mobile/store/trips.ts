@@ -1,7 +1,5 @@
 import { api } from './api';
-import { read, readLive, readPages, write } from './endpoints';
-
-const TRACKING_WAIT_SECONDS = 5;
+import { read, readLive, readPages, SHORT_WAIT_SECONDS, write } from './endpoints';
 
 export const {
   useGetTripQuery,
@@ -21,8 +19,8 @@ export const {
     changeStatus: write(build, 'changeStatus', ['Trips', 'Diary', 'Cash', 'Instructors']),
     confirmPickup: write(build, 'confirmPickup', ['Trips']),
     rateTrip: write(build, 'rateTrip', ['Trips', 'Instructors']),
-    getProviderLocation: readLive(build, 'getProviderLocation', TRACKING_WAIT_SECONDS),
-    getCustomerLocation: readLive(build, 'getCustomerLocation', TRACKING_WAIT_SECONDS),
+    getProviderLocation: readLive(build, 'getProviderLocation', SHORT_WAIT_SECONDS),
+    getCustomerLocation: readLive(build, 'getCustomerLocation', SHORT_WAIT_SECONDS),
     setCustomerVisible: write(build, 'setCustomerVisible', ['Trips']),
   }),
 });

@@ -1,4 +1,5 @@
 import type { Trip } from '@dlt/domain/contract/trips';
+import type { Place } from '@dlt/domain/contract/values';
 
 export const startOf = (trip: Trip): string =>
   trip.kind === 'lesson' ? trip.start : trip.requestedAt;
@@ -9,3 +10,7 @@ export const cashDueOf = (trip: Trip): number | null =>
 
 export const otherSideOf = (trip: Trip): Trip['customer'] =>
   trip.side === 'customer' ? trip.provider : trip.customer;
+
+/** A ride's destination, or a lesson's drop-off if it has one. */
+export const lastStopOf = (trip: Trip): Place | null =>
+  trip.kind === 'ride' ? trip.destination : trip.dropOff;

@@ -12,7 +12,7 @@ import { StatusBadge } from '@/components/StatusBadge';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useFormats } from '@/hooks/useFormats';
-import { otherSideOf, startOf } from '@/utils/trips';
+import { lastStopOf, otherSideOf, startOf } from '@/utils/trips';
 
 export const TripCard = memo(function TripCard({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
@@ -23,9 +23,7 @@ export const TripCard = memo(function TripCard({ trip }: { trip: Trip }): ReactN
   const what = isLesson
     ? t('trips.lessonOf', { count: trip.durationMin })
     : t('common.tripKind.ride');
-  const stops = [trip.pickup, isLesson ? trip.dropOff : trip.destination].flatMap(
-    (stop) => stop?.label ?? [],
-  );
+  const stops = [trip.pickup, lastStopOf(trip)].flatMap((stop) => stop?.label ?? []);
 
   return (
     <Card highlighted={ACTIVE.includes(trip.status)}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { GlyphButton } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { Heading } from '@/components/Text';
+import { DAY_AND_MONTH } from '@/constants/dateParts';
 import { useFormats } from '@/hooks/useFormats';
 
 interface WeekStepperProps {
@@ -26,7 +27,7 @@ export function WeekStepper({ monday, onChange, first, last }: WeekStepperProps)
         onPress={() => onChange(addWeeks(monday, -1))}
       />
       <Heading centred grow size="body" aria-live="polite">
-        {date(monday, { day: 'numeric', month: 'short' })} – {date(sundayOf(monday))}
+        {date(monday, DAY_AND_MONTH)} – {date(sundayOf(monday))}
       </Heading>
       <GlyphButton
         icon="chevron-forward"

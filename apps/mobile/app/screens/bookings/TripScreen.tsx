@@ -18,7 +18,7 @@ import { Heading, Text } from '@/components/Text';
 import { dial } from '@/device/dial';
 import { useFormats } from '@/hooks/useFormats';
 import { useGetTripQuery } from '@/store/trips';
-import { otherSideOf, startOf } from '@/utils/trips';
+import { lastStopOf, otherSideOf, startOf } from '@/utils/trips';
 import { TripActions } from './TripActions';
 import { TripOutcome } from './TripOutcome';
 
@@ -36,7 +36,6 @@ function Details({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const { dayAndTime } = useFormats();
   const isLesson = trip.kind === 'lesson';
-  const end = isLesson ? trip.dropOff : trip.destination;
 
   return (
     <>
@@ -54,7 +53,7 @@ function Details({ trip }: { trip: Trip }): ReactNode {
       </Column>
       <TripOutcome trip={trip} />
       <OtherSide trip={trip} />
-      <Itinerary from={trip.pickup} to={end} />
+      <Itinerary from={trip.pickup} to={lastStopOf(trip)} />
       {trip.note ? (
         <Callout icon="chatbox-outline" title={t('trips.note')} message={trip.note} />
       ) : null}

@@ -9,9 +9,9 @@ import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { WeekStepper } from '@/components/WeekStepper';
+import { DAY_AND_MONTH } from '@/constants/dateParts';
 import { useFormats } from '@/hooks/useFormats';
 import { useToday } from '@/hooks/useToday';
-import { DAY_AND_MONTH } from './dates';
 
 interface WeekBarProps {
   monday: LocalDate;

@@ -19,15 +19,13 @@ import { navigateTo } from '@/device/navigateTo';
 import { useFormats } from '@/hooks/useFormats';
 import { useMyPosition } from '@/hooks/useMyPosition';
 import { useGetCustomerLocationQuery } from '@/store/trips';
+import { lastStopOf } from '@/utils/trips';
 import { JobClock } from './JobClock';
 import { NextStep } from './NextStep';
 import { OtherSteps } from './OtherSteps';
 
-const dropOffOf = (trip: Trip): Place | null =>
-  trip.kind === 'ride' ? trip.destination : trip.dropOff;
-
 const nextStopOf = (trip: Trip): Place | null =>
-  (ABOARD.includes(trip.status) && dropOffOf(trip)) || trip.pickup;
+  (ABOARD.includes(trip.status) && lastStopOf(trip)) || trip.pickup;
 
 /** A ride or a lesson, as its provider works through it. */
 export function JobPanel({ trip }: { trip: Trip }): ReactNode {
@@ -55,7 +53,7 @@ export function JobPanel({ trip }: { trip: Trip }): ReactNode {
       <Contact place={nextStopOf(trip)} phone={trip.customer?.phone} />
       <Itinerary
         from={nextStopOf(trip) === trip.pickup ? trip.pickup : null}
-        to={dropOffOf(trip)}
+        to={lastStopOf(trip)}
       />
       {notes ? <Callout icon="chatbox-outline" message={notes} /> : null}
       <OtherSteps trip={trip} />
@@ -72,7 +70,7 @@ function JobMap({ trip }: { trip: Trip }): ReactNode {
       skip: !BEFORE_PICKUP.includes(trip.status),
     },
   ).currentData?.position;
-  const dropOff = dropOffOf(trip);
+  const dropOff = lastStopOf(trip);
   const pins = [
     trip.pickup && ({ kind: 'pickup', point: trip.pickup } as const),
     dropOff && ({ kind: 'destination', point: dropOff } as const),

@@ -6,6 +6,7 @@ import { Row } from '@/components/Layout';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { WeekStepper } from '@/components/WeekStepper';
+import { LONG_DAY } from '@/constants/dateParts';
 import { colours, radii, textSizes } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
 import { useToday } from '@/hooks/useToday';
@@ -33,7 +34,7 @@ export function DayStrip({ day, isFree, onChange }: DayStripProps): ReactNode {
       <Row gap={0} role="radiogroup" aria-label={t('booking.filter.date')}>
         {datesOfWeek(monday).map((date) => {
           const [chosen, free] = [date === day, isFree(date)];
-          const spoken = formats.date(date, { weekday: 'long', day: 'numeric', month: 'long' });
+          const spoken = formats.date(date, LONG_DAY);
           const tone = chosen ? 'inverse' : free ? 'ink' : 'muted';
           return (
             <Tappable

@@ -6,7 +6,7 @@ import { Callout } from '@/components/Callout';
 import { TextBox } from '@/components/Form/TextBox';
 import { Text } from '@/components/Text';
 import { endSession } from '@/config/session';
-import { useDeleteMeMutation } from '@/store/deletion';
+import { useDeleteMeMutation } from '@/store/account';
 import { failureOf } from '@/utils/failure';
 
 const CONFIRMATION = 'DELETE';

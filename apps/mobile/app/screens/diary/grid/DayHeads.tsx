@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { LONG_DAY } from '@/constants/dateParts';
 import { colours, radii } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
 import { useToday } from '@/hooks/useToday';
-import { LONG_DAY } from '../dates';
 import type { Day } from './layout';
 import { HOUR_LABELS_WIDTH } from './Ruling';
 

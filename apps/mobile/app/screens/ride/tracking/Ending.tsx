@@ -15,11 +15,11 @@ import { StatusBadge } from '@/components/StatusBadge';
 import { Heading, Text } from '@/components/Text';
 import { colours, radii } from '@/constants/theme';
 import { useGoBack } from '@/hooks/useGoBack';
+import { lastStopOf } from '@/utils/trips';
 import { TripOutcome } from '../../bookings/TripOutcome';
 import { CarPicture } from '../CarPicture';
 import { orderOf, useRequestRide, type RideOrder } from '../useRequestRide';
 import { DetailsButton } from './DetailsButton';
-import { lastStopOf } from './LiveMap';
 import { stageOf } from './stage';
 
 export function Ending({ trip }: { trip: Trip }): ReactNode {

@@ -1,13 +1,10 @@
 import type { Trip } from '@dlt/domain/contract/trips';
-import type { Place } from '@dlt/domain/contract/values';
 import { ABOARD, BEFORE_PICKUP } from '@dlt/domain/statuses';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TownMap, type MapPin } from '@/components/TownMap';
+import { lastStopOf } from '@/utils/trips';
 import { useLive } from './useLive';
-
-export const lastStopOf = (trip: Trip): Place | null =>
-  trip.kind === 'ride' ? trip.destination : trip.dropOff;
 
 export function LiveMap({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
