@@ -1,11 +1,10 @@
+import { PHONE_RETURN_ADDRESS } from '@dlt/domain/urls';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { finishSignIn, prepareSignIn } from './request';
 
-const RETURN_ADDRESS = 'drivinglessonstaxi://signed-in';
-
 export async function signIn(): Promise<void> {
-  const request = await prepareSignIn(RETURN_ADDRESS);
-  const result = await openAuthSessionAsync(request.url, RETURN_ADDRESS);
+  const request = await prepareSignIn(PHONE_RETURN_ADDRESS);
+  const result = await openAuthSessionAsync(request.url, PHONE_RETURN_ADDRESS);
   if (result.type === 'success') await finishSignIn(request, result.url);
 }
 

@@ -1,8 +1,9 @@
+import { WEB_APP_PATH, WEB_RETURN_PATH } from '@dlt/domain/urls';
 import { API_URL } from '@/config/apiUrl';
 import { finishSignIn, prepareSignIn, type SignInRequest } from './request';
 
-const APP_URL = `${API_URL}/app/`;
-const RETURN_ADDRESS = `${APP_URL}signed-in`;
+const APP_URL = API_URL + WEB_APP_PATH;
+const RETURN_ADDRESS = API_URL + WEB_RETURN_PATH;
 const KEY = 'signInRequest';
 
 export async function signIn(): Promise<void> {

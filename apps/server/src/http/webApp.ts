@@ -1,12 +1,10 @@
 import { existsSync } from 'node:fs';
 import { basename, extname, join } from 'node:path';
+import { WEB_APP_PATH } from '@dlt/domain/urls';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { addPageHeaders } from './pageHeaders';
 import { notFound } from './refusal';
-
-/** The app's own paths lie below this one, so they never collide with the API's. */
-export const WEB_APP_PATH = '/app/';
 
 const ENTRY_PAGE = 'index.html';
 const CONTENT_HASH = /[\da-f]{32}/;

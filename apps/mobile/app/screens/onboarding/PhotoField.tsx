@@ -1,4 +1,5 @@
 import type { PhotoKind } from '@dlt/domain/contract/providers';
+import { uploadPath } from '@dlt/domain/urls';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -76,7 +77,7 @@ export function PhotoField({ control, photo }: InApplication & { photo: PhotoKin
       >
         <Icon name={PHOTO_ICONS[photo]} size={48} colour={colours.faint} />
         {outgoing && <Image {...picture} source={outgoing.uri} cachePolicy="none" />}
-        {field.value ? <Photo {...picture} path={`/uploads/${field.value}`} /> : null}
+        {field.value ? <Photo {...picture} path={uploadPath(field.value)} /> : null}
       </Tappable>
       <FieldMessage error={error || undefined} />
       {outgoing?.failure ? (

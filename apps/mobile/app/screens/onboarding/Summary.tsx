@@ -1,4 +1,5 @@
 import { typedAmount } from '@dlt/domain/typedAmount';
+import { uploadPath } from '@dlt/domain/urls';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -60,7 +61,7 @@ export function Summary({ control, steps, onOpen }: SummaryProps): ReactNode {
             accessory={
               <Row>
                 {photos[step] ? (
-                  <Photo path={`/uploads/${photos[step]}`} alt="" style={styles.thumbnail} />
+                  <Photo path={uploadPath(photos[step])} alt="" style={styles.thumbnail} />
                 ) : null}
                 <Icon name="chevron-forward" size={18} colour={colours.faint} />
               </Row>

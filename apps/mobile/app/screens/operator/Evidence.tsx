@@ -1,5 +1,6 @@
 import type { ProviderFile } from '@dlt/domain/contract/operator';
 import type { PhotoKind } from '@dlt/domain/contract/providers';
+import { uploadPath } from '@dlt/domain/urls';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -58,7 +59,7 @@ export function Evidence({ file, photo }: { file: ProviderFile; photo: PhotoKind
               onPress={() => setEnlarged(id)}
             >
               <Photo
-                path={`/uploads/${id}`}
+                path={uploadPath(id)}
                 alt=""
                 contentFit="contain"
                 style={[styles.photo, photo === 'portrait' && styles.portrait]}
@@ -83,7 +84,7 @@ export function Evidence({ file, photo }: { file: ProviderFile; photo: PhotoKind
       {enlarged && (
         <Magnifier
           title={title}
-          path={`/uploads/${enlarged}`}
+          path={uploadPath(enlarged)}
           onClose={() => setEnlarged(undefined)}
         />
       )}

@@ -1,6 +1,7 @@
 import type { providerCard } from '@dlt/domain/contract/trips';
 import type { Vehicle } from '@dlt/domain/contract/vehicles';
 import { roundHalfUp } from '@dlt/domain/money';
+import { uploadPath } from '@dlt/domain/urls';
 import type { z } from 'zod';
 import type { ProviderRow } from '../../db/schema/providers';
 
@@ -11,7 +12,7 @@ type Shown = Pick<
 >;
 
 export const photoUrlOf = (uploadId: string | null): string | null =>
-  uploadId && `/uploads/${uploadId}`;
+  uploadId && uploadPath(uploadId);
 
 export const ratingAvgOf = ({ ratingSum, ratingCount }: Ratings): number =>
   ratingCount && roundHalfUp(ratingSum / ratingCount, 2);

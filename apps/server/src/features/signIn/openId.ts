@@ -1,17 +1,16 @@
+import { PHONE_RETURN_ADDRESS, WEB_RETURN_PATH } from '@dlt/domain/urls';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import * as oidc from 'openid-client';
-import { WEB_APP_PATH } from '../../http/webApp';
 import type { Issuer } from '../../runtime/issuer';
 import type { IssuerSettings } from '../../runtime/settings';
 import { identityRefused, issuerAway, unlistedReturnAddress } from './refusals';
 
-const PHONE_RETURN_ADDRESS = 'drivinglessonstaxi://signed-in';
 const TIMEOUT_SECONDS = 10;
 /** jose's codes for a key set that could not be fetched, which is no fault of the token. */
 const KEYS_UNAVAILABLE = ['ERR_JOSE_GENERIC', 'ERR_JWKS_TIMEOUT', 'ERR_JWKS_INVALID'];
 
 export function returnAddressesAt(origins: string[]): string[] {
-  return [...origins.map((origin) => `${origin}${WEB_APP_PATH}signed-in`), PHONE_RETURN_ADDRESS];
+  return [...origins.map((origin) => origin + WEB_RETURN_PATH), PHONE_RETURN_ADDRESS];
 }
 
 interface Discovered {
