@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { JobListScreen } from '@/app/screens/job/JobListScreen';
 import type { IconName } from '@/components/Icon';
 import { Bell } from '@/components/Bell';
 import { OnlinePill } from '@/components/OnlinePill';
@@ -13,7 +14,6 @@ import { CashScreen } from '../screens/cash/CashScreen';
 import { DiaryScreen } from '../screens/diary/DiaryScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { DashboardScreen } from '../screens/job/DashboardScreen';
-import { JobsScreen } from '../screens/job/JobsScreen';
 import { HomeScreen } from '../screens/ride/HomeScreen';
 import { MoreScreen } from './MoreScreen';
 import { TABS_BY_SIDE, useSide, type TabName } from './sides';
@@ -25,7 +25,7 @@ const TABS: Record<TabName, { screen: ComponentType; icon: IconName; atWork?: bo
   Family: { screen: FamilyScreen, icon: 'people-outline', atWork: false },
   Dashboard: { screen: DashboardScreen, icon: 'speedometer-outline', atWork: true },
   Diary: { screen: DiaryScreen, icon: 'calendar-outline', atWork: true },
-  Jobs: { screen: JobsScreen, icon: 'car-outline', atWork: true },
+  Jobs: { screen: JobListScreen, icon: 'car-outline', atWork: true },
   Cash: { screen: CashScreen, icon: 'cash-outline', atWork: true },
   More: { screen: MoreScreen, icon: 'grid-outline' },
 };

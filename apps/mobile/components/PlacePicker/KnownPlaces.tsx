@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Rule } from '@/components/Layout';
 import { Heading } from '@/components/Text';
 import { useKnownPlaces } from '@/hooks/useKnownPlaces';
+import type { Picking } from './picking';
 import { PlaceRow } from './PlaceRow';
-import type { Picking } from './shared';
 
 const GROUPS = ['saved', 'recent'] as const;
 

@@ -6,7 +6,7 @@ import { allowsLocating } from '@/device/location/access';
 import { useRegion } from '@/hooks/useAccount';
 import { useMyPlace } from '@/hooks/useMyPlace';
 import { nameOf } from '@/utils/places';
-import type { Picking } from './shared';
+import type { Picking } from './picking';
 
 export function MyPositionRow({ onPick, onPin }: Picking): ReactNode {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { colours, GUTTER, radii } from '@/constants/theme';
 import { useRegion } from '@/hooks/useAccount';
 import { usePlaceAt } from '@/hooks/usePlaceAt';
 import { nameOf, placeAt, whereaboutsOf } from '@/utils/places';
-import type { Picking, PinStart, Purpose } from './shared';
+import type { Picking, PinStart, Purpose } from './picking';
 import { useSettled } from './useSettled';
 
 /** A school's far gate is still that school. Further than this, it is somewhere else. */

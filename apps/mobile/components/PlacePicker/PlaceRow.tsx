@@ -5,7 +5,7 @@ import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { colours } from '@/constants/theme';
 import type { Suggestion } from '@/hooks/useKnownPlaces';
-import type { Picking } from './shared';
+import type { Picking } from './picking';
 
 export function PlaceRow({ place, note, row, onPick, onPin }: Suggestion & Picking): ReactNode {
   const { t } = useTranslation();

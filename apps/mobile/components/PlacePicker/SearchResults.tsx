@@ -5,8 +5,8 @@ import { Empty } from '@/components/Empty';
 import { Loaded } from '@/components/Loaded';
 import { suggest } from '@/hooks/useKnownPlaces';
 import { useSearchPlacesQuery } from '@/store/places';
+import type { Picking } from './picking';
 import { PlaceRow } from './PlaceRow';
-import type { Picking } from './shared';
 import { useSettled } from './useSettled';
 
 export function SearchResults({

@@ -12,8 +12,8 @@ import { useMyPlace } from '@/hooks/useMyPlace';
 import { nameOf } from '@/utils/places';
 import { KnownPlaces } from './KnownPlaces';
 import { MyPositionRow } from './MyPositionRow';
+import type { Picking, Purpose } from './picking';
 import { SearchResults } from './SearchResults';
-import type { Picking, Purpose } from './shared';
 
 const LONGEST_SEARCH = placeEndpoints.searchPlaces.query.shape.q.unwrap().maxLength ?? undefined;
 

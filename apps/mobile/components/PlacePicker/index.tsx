@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal } from 'react-native';
 import { GlyphButton } from '@/components/Button';
 import { Screen, TabAccessories } from '@/components/Screen';
+import type { Picking, PinStart, Purpose } from './picking';
 import { PinStep } from './PinStep';
 import { SearchStep } from './SearchStep';
-import type { Picking, PinStart, Purpose } from './shared';
 
 export interface PlacePickerProps extends Pick<Picking, 'onPick'> {
   open: boolean;

@@ -13,6 +13,7 @@ import { Empty } from '@/components/Empty';
 import { PlaceField } from '@/components/Form/PlaceField';
 import { TextField } from '@/components/Form/TextField';
 import { WhenField } from '@/components/Form/WhenField';
+import { OnceLoaded } from '@/components/OnceLoaded';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useRegion } from '@/hooks/useAccount';
@@ -26,7 +27,7 @@ import {
 } from '@/store/diary';
 import { useGetRunQuery } from '@/store/run';
 import { pickedHours, RangeFields } from './RangeFields';
-import { OnceLoaded, SavingScreen } from './SavingScreen';
+import { SavingScreen } from './SavingScreen';
 
 const { title, place } = privateEntryForm.shape;
 const entryForm = z.object({ title, place, date: localDate, hours: pickedHours });

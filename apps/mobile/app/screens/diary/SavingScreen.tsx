@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { announce } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { LeaveGuard } from '@/components/LeaveGuard';
-import { Loaded, visibleData, type Query } from '@/components/Loaded';
 import { Screen, type ScreenProps } from '@/components/Screen';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { ValidatedForm } from '@/hooks/useValidatedForm';
@@ -45,23 +44,6 @@ export function SavingScreen<Typed extends FieldValues, Valid>({
     >
       {children}
       <LeaveGuard unsaved={isDirty && !isSaved} />
-    </Screen>
-  );
-}
-
-interface OnceLoadedProps<Data> {
-  title: string;
-  query: Query<Data>;
-  children: (data: Data) => ReactNode;
-}
-
-/** Stands in for a form's screen until the values that the form starts from have come. */
-export function OnceLoaded<Data>({ title, query, children }: OnceLoadedProps<Data>): ReactNode {
-  const data = visibleData(query);
-  if (data !== undefined) return children(data);
-  return (
-    <Screen title={title}>
-      <Loaded query={query}>{children}</Loaded>
     </Screen>
   );
 }

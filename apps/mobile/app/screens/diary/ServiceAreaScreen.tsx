@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ChoiceField } from '@/components/Form/ChoiceField';
 import { PlaceBox } from '@/components/Form/PlaceBox';
+import { OnceLoaded } from '@/components/OnceLoaded';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TownMap } from '@/components/TownMap';
 import { radii } from '@/constants/theme';
@@ -15,8 +16,8 @@ import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { useChangeTermsMutation, useGetMyProviderQuery } from '@/store/account';
 import { useNearestPlaceQuery } from '@/store/places';
 import { placeAt } from '@/utils/places';
-import { OnceLoaded, SavingScreen } from './SavingScreen';
-import { stepsWith } from './steps';
+import { optionsWith } from './optionsWith';
+import { SavingScreen } from './SavingScreen';
 
 const RADII_KM = [2, 3, 4, 5, 6, 8, 10, 15, 20, 30];
 const USUAL_RADIUS_KM = 3;
@@ -93,7 +94,7 @@ function AreaForm({ title, saved }: { title: string; saved: ServiceArea | null }
             control={control}
             name="radiusKm"
             label={t('diary.area.radius')}
-            options={stepsWith(RADII_KM, radiusKm, (km) => t('common.km', { km }))}
+            options={optionsWith(RADII_KM, radiusKm, (km) => t('common.km', { km }))}
           />
           <PlaceBox
             label={t('diary.area.centre')}

@@ -8,13 +8,14 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ChoiceField } from '@/components/Form/ChoiceField';
 import { TextField } from '@/components/Form/TextField';
+import { OnceLoaded } from '@/components/OnceLoaded';
 import { Heading, Text } from '@/components/Text';
 import { useRegion } from '@/hooks/useAccount';
 import { useFormats } from '@/hooks/useFormats';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { useChangeTermsMutation, useGetMyProviderQuery } from '@/store/account';
-import { OnceLoaded, SavingScreen } from './SavingScreen';
-import { stepsWith } from './steps';
+import { optionsWith } from './optionsWith';
+import { SavingScreen } from './SavingScreen';
 
 const NO_BREAK_SPACE = '\u00a0';
 const BREAKS_MIN = [0, 5, 10, 15, 20, 30, 45, 60];
@@ -92,7 +93,7 @@ function TermsForm({ title, provider }: { title: string; provider: ProviderProfi
         name="breakMin"
         label={t('diary.terms.break')}
         hint={t('diary.terms.breakHint')}
-        options={stepsWith(BREAKS_MIN, provider.breakMin, (count) =>
+        options={optionsWith(BREAKS_MIN, provider.breakMin, (count) =>
           count === 0 ? t('diary.terms.noBreak') : t('common.minutes', { count }),
         )}
       />
@@ -101,7 +102,7 @@ function TermsForm({ title, provider }: { title: string; provider: ProviderProfi
         name="noticeHours"
         label={t('diary.terms.notice')}
         hint={t('diary.terms.noticeHint')}
-        options={stepsWith(NOTICES_HOURS, provider.noticeHours, (count) =>
+        options={optionsWith(NOTICES_HOURS, provider.noticeHours, (count) =>
           count % 24 === 0
             ? t('diary.terms.days', { count: count / 24 })
             : t('diary.terms.hours', { count }),

@@ -7,13 +7,14 @@ import { Button, GlyphButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Layout';
+import { OnceLoaded } from '@/components/OnceLoaded';
 import { Heading, Text } from '@/components/Text';
 import { useFormats } from '@/hooks/useFormats';
 import { useToday } from '@/hooks/useToday';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { useGetWeeklyHoursQuery, useSetWeeklyHoursMutation } from '@/store/diary';
 import { RangeFields } from './RangeFields';
-import { OnceLoaded, SavingScreen } from './SavingScreen';
+import { SavingScreen } from './SavingScreen';
 import { hoursOf, MAX_SHIFTS, shiftsForm, shiftsOf, USUAL_SHIFT, type ShiftsForm } from './shifts';
 
 export function WeeklyHoursScreen(): ReactNode {

@@ -1,9 +1,9 @@
 import { BookLessonScreen } from './BookLessonScreen';
+import { InstructorListScreen } from './InstructorListScreen';
 import { InstructorScreen } from './InstructorScreen';
-import { InstructorsScreen } from './InstructorsScreen';
 
 export const lessonScreens = {
-  Instructors: { screen: InstructorsScreen, linking: 'instructors' },
+  Instructors: { screen: InstructorListScreen, linking: 'instructors' },
   Instructor: { screen: InstructorScreen, linking: 'instructors/:instructorId' },
   BookLesson: { screen: BookLessonScreen, linking: 'instructors/:instructorId/book' },
 };

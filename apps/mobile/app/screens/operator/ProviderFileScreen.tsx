@@ -7,7 +7,7 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { Column, Row } from '@/components/Layout';
-import { Loaded, visibleData } from '@/components/Loaded';
+import { OnceLoaded } from '@/components/OnceLoaded';
 import { Screen } from '@/components/Screen';
 import { StandingBadge } from '@/components/StandingBadge';
 import { Heading, Text } from '@/components/Text';
@@ -21,13 +21,10 @@ import { Evidence } from './Evidence';
 export function ProviderFileScreen({ route }: StaticScreenProps<{ userId: string }>): ReactNode {
   const { t } = useTranslation();
   const query = useGetProviderFileQuery({ params: { userId: route.params.userId } });
-  const file = visibleData(query);
-
-  if (file) return <OpenFile key={file.userId} file={file} />;
   return (
-    <Screen wide title={t('operator.file.title')}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
+    <OnceLoaded wide title={t('operator.file.title')} query={query}>
+      {(file) => <OpenFile key={file.userId} file={file} />}
+    </OnceLoaded>
   );
 }
 

@@ -1,7 +1,7 @@
-import { PickupScreen } from './PickupScreen';
+import { EditPickupScreen } from './EditPickupScreen';
 import { PickupsScreen } from './PickupsScreen';
 
 export const pickupsScreens = {
   Pickups: { screen: PickupsScreen, linking: 'pickups' },
-  Pickup: { screen: PickupScreen, linking: 'pickups/:idOrKind' },
+  Pickup: { screen: EditPickupScreen, linking: 'pickups/:idOrKind' },
 };

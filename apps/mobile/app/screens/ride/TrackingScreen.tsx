@@ -3,8 +3,7 @@ import { UNFINISHED } from '@dlt/domain/statuses';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loaded, visibleData } from '@/components/Loaded';
-import { Screen } from '@/components/Screen';
+import { OnceLoaded } from '@/components/OnceLoaded';
 import { useGetTripQuery } from '@/store/trips';
 import { Ending } from './tracking/Ending';
 import { LiveTrip } from './tracking/LiveTrip';
@@ -13,14 +12,14 @@ import { LiveTrip } from './tracking/LiveTrip';
 export function TrackingScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactNode {
   const { t } = useTranslation();
   const query = useGetTripQuery({ params: { id: route.params.tripId } });
-  const trip = visibleData(query);
+  return (
+    <OnceLoaded title={t('tracking.loadingTitle')} query={query}>
+      {(trip) => <Tracking trip={trip} />}
+    </OnceLoaded>
+  );
+}
 
-  if (!trip)
-    return (
-      <Screen title={t('tracking.loadingTitle')}>
-        <Loaded query={query}>{() => null}</Loaded>
-      </Screen>
-    );
+function Tracking({ trip }: { trip: Trip }): ReactNode {
   if (trip.side === 'provider') return <ToJobPanel trip={trip} />;
   return UNFINISHED.includes(trip.status) ? (
     <LiveTrip key={trip.id} trip={trip} />

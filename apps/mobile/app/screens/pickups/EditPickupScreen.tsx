@@ -9,7 +9,7 @@ import { useListPickupsQuery } from '@/store/pickups';
 import { PickupForm } from './PickupForm';
 
 /** Edits the saved pickup with that id, or adds one of that kind. */
-export function PickupScreen({ route }: StaticScreenProps<{ idOrKind: string }>): ReactNode {
+export function EditPickupScreen({ route }: StaticScreenProps<{ idOrKind: string }>): ReactNode {
   const { t } = useTranslation();
   const query = useListPickupsQuery();
   const pickups = query.data?.items;

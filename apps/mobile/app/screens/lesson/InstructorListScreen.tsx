@@ -13,7 +13,7 @@ import { InstructorFilters, type Filters } from './InstructorFilters';
 import { InstructorSummary } from './InstructorSummary';
 import { useLessonPickup } from './useLessonPickup';
 
-export function InstructorsScreen(): ReactNode {
+export function InstructorListScreen(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const pickup = useLessonPickup();

@@ -1,7 +1,7 @@
 import type { Option } from '@/components/Chip';
 
 /** The usual choices in order, with the present value among them even if the API set an odd one. */
-export function stepsWith(
+export function optionsWith(
   usual: number[],
   present: number,
   labelOf: (value: number) => string,

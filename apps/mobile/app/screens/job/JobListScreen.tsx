@@ -5,7 +5,7 @@ import { Screen } from '@/components/Screen';
 import { TripList } from '@/components/TripList';
 import { useShowDashboard } from './useShowDashboard';
 
-export function JobsScreen(): ReactNode {
+export function JobListScreen(): ReactNode {
   const { t } = useTranslation();
   const showDashboard = useShowDashboard();
   return (

@@ -1,35 +1,15 @@
-import { note } from '@dlt/domain/contract/values';
-import { CUSTOM_TYPES } from '@dlt/domain/contract/vehicles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { ChipChoice } from '@/components/Chip';
-import { TextBox, type TextBoxProps } from '@/components/Form/TextBox';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
-import { Sheet, type SheetProps } from '@/components/Sheet';
+import { Sheet } from '@/components/Sheet';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { scalable } from '@/components/Text/scalable';
 import { colours } from '@/constants/theme';
+import { NoteBox } from './NoteBox';
 import type { RideDraft } from './useRideDraft';
-
-/** A sheet gets new props a moment late, which would move the cursor, so this holds its own text. */
-function NoteBox({ value, onChangeText, ...box }: TextBoxProps): ReactNode {
-  const [typed, setTyped] = useState(value);
-  return (
-    <TextBox
-      {...box}
-      multiline
-      maxLength={note.maxLength ?? undefined}
-      value={typed}
-      onChangeText={(text) => {
-        setTyped(text);
-        onChangeText?.(text);
-      }}
-    />
-  );
-}
 
 export function CashAndNote({ draft }: { draft: RideDraft }): ReactNode {
   const { t } = useTranslation();
@@ -69,32 +49,5 @@ export function CashAndNote({ draft }: { draft: RideDraft }): ReactNode {
         />
       </Sheet>
     </Row>
-  );
-}
-
-export function CustomVehicleSheet({
-  draft,
-  ...sheet
-}: Pick<SheetProps, 'open' | 'onClose'> & { draft: RideDraft }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Sheet
-      {...sheet}
-      title={t('common.carClass.custom')}
-      footer={<Button label={t('common.done')} onPress={sheet.onClose} />}
-    >
-      <ChipChoice
-        label={t('ride.vehicleType')}
-        options={CUSTOM_TYPES.map((value) => ({ value, label: t(`common.customType.${value}`) }))}
-        value={draft.customType ?? undefined}
-        onChange={(customType) => draft.change({ customType })}
-      />
-      <NoteBox
-        label={t('ride.customRequest')}
-        hint={t('ride.customRequestHint')}
-        value={draft.customRequest ?? ''}
-        onChangeText={(customRequest) => draft.change({ customRequest })}
-      />
-    </Sheet>
   );
 }
