@@ -1,12 +1,12 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Banners } from '@/components/Banner';
 import { watchConnection } from '@/config/connection';
 import { loadSession, session } from '@/config/session';
+import { onAppStateChange } from '@/device/foreground';
 import { useObservable } from '@/hooks/useObservable';
 import { useTypeface } from '@/hooks/useTypeface';
 import { AccountStore } from '@/store/AccountStore';
@@ -18,9 +18,8 @@ void SplashScreen.preventAutoHideAsync();
 /** A locked phone's vault cannot be read, so each return to the foreground tries again. */
 function restoreSession(): () => void {
   const restore = (): void => void loadSession().catch(() => {});
-  const appState = AppState.addEventListener('change', restore);
   restore();
-  return () => appState.remove();
+  return onAppStateChange(restore);
 }
 
 export function App(): ReactNode {

@@ -43,6 +43,13 @@ export function boundsAround(centre: Point, radiusKm: number): Bounds {
   return { south, west, north, east };
 }
 
+export function diagonalOf({ south, west, north, east }: Bounds): [Point, Point] {
+  return [
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  ];
+}
+
 export function isWithin({ lat, lon }: Point, { south, west, north, east }: Bounds): boolean {
   return lat >= south && lat <= north && lon >= west && lon <= east;
 }

@@ -12,7 +12,7 @@ import { useOpenNotification } from '@/hooks/useOpenNotification';
 import { useAppDispatch } from '@/store';
 import { api, type Tag } from '@/store/api';
 import { useLiveInboxQuery, useMarkReadMutation } from '@/store/inbox';
-import { isSetback } from '../screens/inbox/appearance';
+import { isSetback } from '@/utils/notifications';
 import { ScheduledAlerts } from './ScheduledAlerts';
 
 const ABOUT_A_TRIP: Tag[] = ['Inbox', 'Trips', 'Diary', 'Cash', 'Family'];

@@ -1,12 +1,18 @@
-import { boundsAround, isWithin, straightKm, type Bounds, type Point } from '@dlt/domain/geo';
+import {
+  boundsAround,
+  diagonalOf,
+  isWithin,
+  straightKm,
+  type Bounds,
+  type Point,
+} from '@dlt/domain/geo';
 
 /** Room for a car to stray before the camera has to move, as a share of the points' spread. */
 const SLACK = 0.08;
 /** The camera closes in once a frame this much smaller would do. */
 const CLOSE_IN_AT = 0.6;
 
-const diagonalKm = ({ south, west, north, east }: Bounds): number =>
-  straightKm({ lat: south, lon: west }, { lat: north, lon: east });
+const diagonalKm = (bounds: Bounds): number => straightKm(...diagonalOf(bounds));
 
 function enclosing(points: Point[], paddingKm: number): Bounds {
   const boxes = points.map((point) => boundsAround(point, paddingKm));

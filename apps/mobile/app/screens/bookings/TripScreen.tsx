@@ -15,12 +15,12 @@ import { RateTrip } from '@/components/RateTrip';
 import { Screen } from '@/components/Screen';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Heading, Text } from '@/components/Text';
+import { TripOutcome } from '@/components/TripOutcome';
 import { dial } from '@/device/dial';
 import { useFormats } from '@/hooks/useFormats';
 import { useGetTripQuery } from '@/store/trips';
 import { lastStopOf, otherSideOf, startOf } from '@/utils/trips';
 import { TripActions } from './TripActions';
-import { TripOutcome } from './TripOutcome';
 
 export function TripScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { ServiceArea } from '@dlt/domain/contract/providers';
 import { point } from '@dlt/domain/contract/values';
-import type { Point } from '@dlt/domain/geo';
+import { diagonalOf, type Point } from '@dlt/domain/geo';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +55,7 @@ function AreaForm({ title, saved }: { title: string; saved: ServiceArea | null }
   const { currentData: address } = useNearestPlaceQuery({ query: centre });
 
   const moveTo = (place: Point): void => setCentre(pointOf(place));
-  const { south, west, north, east } = region.bounds;
+
   const serviceArea = limited ? { ...centre, radiusKm } : null;
 
   return (
@@ -81,12 +81,7 @@ function AreaForm({ title, saved }: { title: string; saved: ServiceArea | null }
               pins: [{ point: centre, kind: 'pickup' }],
               onPress: moveTo,
             }
-          : {
-              fit: [
-                { lat: south, lon: west },
-                { lat: north, lon: east },
-              ],
-            })}
+          : { fit: diagonalOf(region.bounds) })}
       />
       {limited && (
         <>

@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { serverNow } from '@/config/serverClock';
 import { colours, radii } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
-import { iconOf, isSetback } from './appearance';
+import { iconOf, isSetback } from '@/utils/notifications';
 
 interface InboxEntryProps {
   notification: Notification;

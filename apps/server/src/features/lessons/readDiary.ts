@@ -1,5 +1,5 @@
 import { endOfDay } from '@dlt/domain/calendar';
-import { isWithin, type Point } from '@dlt/domain/geo';
+import { diagonalOf, isWithin, type Point } from '@dlt/domain/geo';
 import { join, type Span } from '@dlt/domain/spans';
 import type { Diary } from '@dlt/domain/starts';
 import { HOUR, MINUTE } from '@dlt/domain/time';
@@ -41,12 +41,7 @@ export function serves({ region }: Context, { serviceArea }: Terms, point: Point
 }
 
 export function windowOn({ region, settings }: Context, terms: Terms, window: Span): DiaryWindow {
-  const { south, west, north, east } = region.bounds;
-  const acrossRegion = travelMinutes(
-    { lat: south, lon: west },
-    { lat: north, lon: east },
-    settings,
-  );
+  const acrossRegion = travelMinutes(...diagonalOf(region.bounds), settings);
   return { instructorId: terms.userId, window, margin: (acrossRegion + terms.breakMin) * MINUTE };
 }
 
