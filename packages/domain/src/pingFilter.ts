@@ -1,6 +1,6 @@
 import type { IgnoreReason } from './contract/tracking';
 import { straightKm, type Point } from './geo';
-import { between, HOUR, SECOND } from './time';
+import { between, DAY, HOUR, SECOND } from './time';
 
 /** A position, stamped by the phone's own clock. */
 export interface Fix extends Point {
@@ -17,6 +17,9 @@ export interface PingHistory {
   /** The last fix since `latest` that was ignored as a jump. */
   jump: Fix | null;
 }
+
+/** After this, even the latest position is erased. */
+export const POSITION_LIFETIME = DAY;
 
 const WORST_ACCURACY_METRES = 200;
 const TOP_SPEED_KMH = 250;

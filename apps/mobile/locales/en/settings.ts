@@ -12,7 +12,8 @@ export const settings = {
   preferences: 'Preferences',
   pickupCode: {
     title: 'Pickup code',
-    detail: 'New bookings get four digits that your driver or instructor must enter to start.',
+    detail:
+      'New bookings get {{digits}} digits that your driver or instructor must enter to start.',
   },
   language: 'Language',
   permissions: {
@@ -65,7 +66,7 @@ export const settings = {
     location: {
       what: 'Your location',
       who: 'Family, while sharing is on. Your driver or instructor before a pickup, if you allow it. If you drive or teach: your customer, from setting off until the trip ends.',
-      kept: 'Only your latest position, for 24 hours. No route is kept.',
+      kept: 'Only your latest position, for {{positionHours}} hours. No route is kept.',
     },
     trips: {
       what: 'Trips, notes, cash and ratings',
@@ -80,7 +81,7 @@ export const settings = {
     family: {
       what: 'Family links and invited numbers',
       who: 'The two people in a link. An invitation does not name you until it is accepted.',
-      kept: 'Until a day after the link ends. An invitation ends after 7 days.',
+      kept: 'Until a day after the link ends. An invitation ends after {{invitationDays}} days.',
     },
     documents: {
       what: 'Documents and photos, if you drive or teach',

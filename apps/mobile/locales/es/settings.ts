@@ -15,7 +15,7 @@ export const settings: typeof en.settings = {
   pickupCode: {
     title: 'Código de recogida',
     detail:
-      'Las reservas nuevas llevan cuatro dígitos que tu conductor o instructor debe escribir para empezar.',
+      'Las reservas nuevas llevan {{digits}} dígitos que tu conductor o instructor debe escribir para empezar.',
   },
   language: 'Idioma',
   permissions: {
@@ -68,7 +68,7 @@ export const settings: typeof en.settings = {
     location: {
       what: 'Tu ubicación',
       who: 'Tu familia, mientras la compartas. Tu conductor o instructor antes de la recogida, si lo permites. Si conduces o das clases: tu cliente, desde que sales hasta que termina el viaje.',
-      kept: 'Solo tu última posición, durante 24 horas. No se guarda el recorrido.',
+      kept: 'Solo tu última posición, durante {{positionHours}} horas. No se guarda el recorrido.',
     },
     trips: {
       what: 'Viajes, notas, efectivo y valoraciones',
@@ -83,7 +83,7 @@ export const settings: typeof en.settings = {
     family: {
       what: 'Vínculos familiares y números invitados',
       who: 'Las dos personas del vínculo. Una invitación no lleva tu nombre hasta que se acepta.',
-      kept: 'Hasta un día después de que acabe el vínculo. Una invitación caduca a los 7 días.',
+      kept: 'Hasta un día después de que acabe el vínculo. Una invitación caduca a los {{invitationDays}} días.',
     },
     documents: {
       what: 'Documentos y fotos, si conduces o das clases',

@@ -16,10 +16,6 @@ const PROBLEMS = {
     en: 'This has a character that cannot be stored.',
     es: 'Contiene un carácter que no se puede guardar.',
   },
-  phone: {
-    en: 'Enter a phone number with 7 to 15 digits.',
-    es: 'Escribe un teléfono de 7 a 15 dígitos.',
-  },
 } satisfies Record<string, Localized>;
 
 /** Options for `refine`, giving its failure a message in every language. */

@@ -41,6 +41,12 @@ export const requiredText = (maxLength: number): z.ZodString => typedText(maxLen
 
 export const note = typedText(500);
 
+const PHONE_DIGITS = { min: 7, max: 15 };
+const notAPhoneNumber = problem({
+  en: `Enter a phone number with ${PHONE_DIGITS.min} to ${PHONE_DIGITS.max} digits.`,
+  es: `Escribe un teléfono de ${PHONE_DIGITS.min} a ${PHONE_DIGITS.max} dígitos.`,
+});
+
 export const phoneNumber = typedText(40)
   // Contact apps wrap a copied number in invisible direction marks.
   .overwrite((typed) =>
@@ -51,8 +57,12 @@ export const phoneNumber = typedText(40)
   )
   .refine((typed) => {
     const digits = typed.replace(/\D/g, '').length;
-    return /^\(?\+?[\d\s().\p{Pd}/]+$/u.test(typed) && digits >= 7 && digits <= 15;
-  }, problem('phone'));
+    return (
+      /^\(?\+?[\d\s().\p{Pd}/]+$/u.test(typed) &&
+      digits >= PHONE_DIGITS.min &&
+      digits <= PHONE_DIGITS.max
+    );
+  }, notAPhoneNumber);
 
 export const point = z.object({
   lat: z.number().min(-90).max(90),

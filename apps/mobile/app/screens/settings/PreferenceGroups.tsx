@@ -1,4 +1,5 @@
 import { NOTIFICATION_TOPICS, type Preferences } from '@dlt/domain/contract/accounts';
+import { PICKUP_CODE_DIGITS } from '@dlt/domain/contract/trips';
 import { LANGUAGES, type Localized } from '@dlt/domain/language';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +53,7 @@ export function PreferenceGroups({
       <Group title={t('settings.preferences')}>
         <SwitchRow
           title={t('settings.pickupCode.title')}
-          detail={t('settings.pickupCode.detail')}
+          detail={t('settings.pickupCode.detail', { digits: PICKUP_CODE_DIGITS })}
           value={pickupCode}
           onChange={(on) => change({ pickupCode: on })}
         />

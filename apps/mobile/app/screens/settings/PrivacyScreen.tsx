@@ -1,3 +1,6 @@
+import { INVITATION_LIFETIME } from '@dlt/domain/family';
+import { POSITION_LIFETIME } from '@dlt/domain/pingFilter';
+import { DAY, HOUR } from '@dlt/domain/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
@@ -6,6 +9,11 @@ import { Text } from '@/components/Text';
 import { Group } from './Group';
 
 const KINDS_OF_DATA = ['profile', 'location', 'trips', 'family', 'own', 'documents'] as const;
+
+const PERIODS = {
+  positionHours: POSITION_LIFETIME / HOUR,
+  invitationDays: INVITATION_LIFETIME / DAY,
+};
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +30,7 @@ export function PrivacyScreen(): ReactNode {
           <ListRow
             icon="time-outline"
             title={t('settings.privacy.keptFor')}
-            detail={t(`settings.privacy.${kind}.kept`)}
+            detail={t(`settings.privacy.${kind}.kept`, PERIODS)}
           />
         </Group>
       ))}

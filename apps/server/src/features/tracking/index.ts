@@ -1,6 +1,6 @@
 import { trackingEndpoints as endpoints } from '@dlt/domain/contract/tracking';
 import type { Side } from '@dlt/domain/contract/trips';
-import { DAY } from '@dlt/domain/time';
+import { POSITION_LIFETIME } from '@dlt/domain/pingFilter';
 import { positions } from '../../db/schema/tracking';
 import { poll } from '../../http/poll';
 import { route, selfCheckingRoute, type Route } from '../../http/route';
@@ -29,5 +29,5 @@ export const trackingFeature: Feature = {
     ),
   ],
   deadlines: [lateDeadline],
-  chores: [purgeAfter(positions.receivedAt, DAY)],
+  chores: [purgeAfter(positions.receivedAt, POSITION_LIFETIME)],
 };
