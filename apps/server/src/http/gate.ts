@@ -64,6 +64,7 @@ export function requireAccess(actor: Actor | undefined, access: Restricted): Act
   return actor;
 }
 
+/** The gate again, for each read of a waiting poll, whose caller may have signed out meanwhile. */
 export async function admit(
   { db }: Context,
   tokenHash: string,

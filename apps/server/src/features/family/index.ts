@@ -1,6 +1,7 @@
 import { familyEndpoints as endpoints } from '@dlt/domain/contract/family';
 import { DAY } from '@dlt/domain/time';
 import { familyLinks } from '../../db/schema/family';
+import { admit } from '../../http/gate';
 import { wholeList } from '../../http/paging';
 import { poll } from '../../http/poll';
 import { route } from '../../http/route';
@@ -21,11 +22,12 @@ export const familyFeature: Feature = {
       setSharing(ctx, actor, params.id, body),
     ),
     route(endpoints.endFamilyLink, ({ ctx, actor, params }) => endLink(ctx, actor, params.id)),
-    route(endpoints.getFamilyLocation, (call) =>
-      poll(call, `family-link:${call.params.id}`, () =>
-        ownerLocation(call.ctx, call.actor, call.params.id),
-      ),
-    ),
+    route(endpoints.getFamilyLocation, (call) => {
+      const { ctx, tokenHash, params } = call;
+      return poll(call, `family-link:${params.id}`, async () =>
+        ownerLocation(ctx, await admit(ctx, tokenHash, 'user'), params.id),
+      );
+    }),
   ],
   // An ended link outlasts the stored replies that quote it, so that a deletion can find them.
   chores: [purgeAfter(familyLinks.endsAt, DAY)],

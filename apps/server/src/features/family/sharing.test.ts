@@ -72,6 +72,14 @@ test.for(['rider', 'viewer'])(
   },
 );
 
+test('a viewer who signs out during a wait gets no further position', async ({ town }) => {
+  const { rider, viewer, look, pingLater } = await watchedRide(town, 'accepted');
+  const answer = await waitingOn(town, (query) => look(query).catch((refusal) => refusal));
+  await viewer.api.closeSession();
+  await pingLater(rider, town.place(0.1, 0));
+  expect(await answer()).toMatchObject({ status: 401 });
+});
+
 test('only the owner switches sharing, and only once it is accepted', async ({ town }) => {
   const { rider, viewer, params } = await watchedRide(town, 'accepted');
   const body = { sharing: true };

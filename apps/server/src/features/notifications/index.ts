@@ -10,7 +10,6 @@ export const notificationsFeature: Feature = {
   routes: [
     route(endpoints.listNotifications, (call) => {
       const { ctx, actor, tokenHash, query } = call;
-      // The caller can sign out while the poll waits, so each read passes the gate again.
       return poll(call, `inbox:${actor.id}`, async () =>
         readInbox(ctx, await admit(ctx, tokenHash, 'user'), query),
       );
