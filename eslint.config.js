@@ -15,6 +15,19 @@ const theServer = {
   message: 'Only the server imports the server.',
 };
 
+const theTools = {
+  group: ['**/demo/**', '**/cli/**'],
+  message: 'The product works without the demo and the command line.',
+};
+const theFeatures = {
+  group: ['**/features', '**/features/**'],
+  message: 'Features build on the plumbing, which knows none of them.',
+};
+const theScreens = {
+  group: ['**/app/**'],
+  message: 'Screens build on the shared parts, which know none of them.',
+};
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -64,12 +77,19 @@ export default defineConfig(
   },
   { files: ['apps/server/**/*.ts'], rules: forbidImports(theApp) },
   {
-    files: ['apps/server/src/{db,features,http,region,runtime}/**/*.ts'],
+    files: ['apps/server/src/features/**/*.ts'],
     ignores: TESTS,
-    rules: forbidImports(theApp, {
-      group: ['**/demo/**', '**/cli/**'],
-      message: 'The product works without the demo and the command line.',
-    }),
+    rules: forbidImports(theApp, theTools),
+  },
+  {
+    files: ['apps/server/src/{db,http,region,runtime}/**/*.ts'],
+    ignores: TESTS,
+    rules: forbidImports(theApp, theTools, theFeatures),
+  },
+  {
+    files: ['apps/mobile/{components,config,constants,device,hooks,store,utils}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: forbidImports(theServer, theScreens),
   },
   {
     files: ['scripts/*.js'],
