@@ -321,6 +321,7 @@ ALTER TABLE "ratings" ADD CONSTRAINT "ratings_to_id_users_id_fk" FOREIGN KEY ("t
 ALTER TABLE "trips" ADD CONSTRAINT "trips_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_cancelled_by_users_id_fk" FOREIGN KEY ("cancelled_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "operators" ON "accounts" USING btree ("id") WHERE "accounts"."operator";--> statement-breakpoint
 CREATE INDEX "replays_created_at_index" ON "replays" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "diary_exceptions_instructor_id_ends_at_index" ON "diary_exceptions" USING btree ("instructor_id","ends_at");--> statement-breakpoint

@@ -1,14 +1,23 @@
 import type { NotificationTopic } from '@dlt/domain/contract/accounts';
 import type { Language } from '@dlt/domain/language';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, ownId } from './columns';
 
 /** Someone who has signed in. Their profile follows under the same id. */
-export const accounts = pgTable('accounts', {
-  id: ownId(),
-  authId: text().notNull().unique('accounts_auth_id_unique'),
-  operator: boolean().notNull().default(false),
-});
+export const accounts = pgTable(
+  'accounts',
+  {
+    id: ownId(),
+    authId: text().notNull().unique('accounts_auth_id_unique'),
+    operator: boolean().notNull().default(false),
+  },
+  (table) => [
+    index('operators')
+      .on(table.id)
+      .where(sql`${table.operator}`),
+  ],
+);
 
 const ofAccount = () =>
   uuid()

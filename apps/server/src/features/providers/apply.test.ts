@@ -23,6 +23,31 @@ test('an applicant waits, and can go online only once verified', async ({ town }
   });
 });
 
+test('operators are told each time that an application joins the queue', async ({ town }) => {
+  const [operator, colleague] = [await town.operator(), await town.operator()];
+  const inboxOf = async ({ api }) => (await api.listNotifications()).items;
+  const person = await applicant(town);
+  await person.send({ licenceNo: 'CORRECTED' });
+  expect(await inboxOf(colleague)).toMatchObject([
+    {
+      type: 'provider_applied',
+      body: expect.stringContaining(person.name),
+      link: `/operator/providers/${person.id}`,
+    },
+  ]);
+
+  await review(operator, person, 'rejected', { reason: 'Blurred' });
+  await person.send();
+  await review(operator, person, 'verified');
+  await person.send({ hourlyPrice: 45 });
+  expect(await inboxOf(operator)).toHaveLength(2);
+  await person.send({ insuranceExpires: '2028-06-30' });
+  expect(await inboxOf(operator)).toHaveLength(3);
+
+  await person.api.deleteMe();
+  expect(await inboxOf(operator)).toEqual([]);
+});
+
 test('someone who never applied has no provider profile', async ({ town }) => {
   await expect((await town.customer()).api.getMyProvider()).rejects.toMatchObject({ status: 404 });
 });

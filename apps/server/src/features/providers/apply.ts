@@ -8,10 +8,13 @@ import { found } from '../../http/refusal';
 import { transaction, type Context, type Tx } from '../../runtime/context';
 import { todayIn } from '../../runtime/today';
 import { selectUser } from '../accounts/queries';
+import { notify } from '../notifications/notify';
+import { appliedNotice } from './notices';
 import { myProfile, requirePayablePrices, type Profile } from './profile';
 import {
   deleteApplication,
   lockProvider,
+  selectReviewers,
   updateProvider,
   upsertApplication,
   upsertCredentials,
@@ -28,13 +31,14 @@ function isRepeat(provider: ProviderRecord, sent: Credentials): boolean {
   return application.status === 'pending' && areSame(application.credentials, sent);
 }
 
-/** A correction keeps its place in the queue; what was turned down joins the end. */
+/** A correction keeps its place in the queue. Anything else joins the end, and operators are told. */
 async function enqueue(
-  { db, clock }: Tx,
+  tx: Tx,
   providerId: string,
   credentials: Credentials,
   earlier?: ApplicationRow | null,
 ): Promise<void> {
+  const { db, clock } = tx;
   if (earlier?.status === 'pending') return upsertApplication(db, { ...earlier, credentials });
   await deleteApplication(db, providerId);
   await upsertApplication(db, {
@@ -44,6 +48,8 @@ async function enqueue(
     submittedAt: clock.now(),
     turnedDown: earlier?.credentials,
   });
+  for (const { id } of await selectReviewers(db, providerId))
+    await notify(tx, id, appliedNotice(providerId, credentials.name));
 }
 
 /** Takes a first application, a mended one or a renewal. What was verified stays as it is. */

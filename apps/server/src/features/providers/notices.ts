@@ -7,6 +7,14 @@ import { DOCUMENT_NAMES, lapseText } from './wording';
 
 const link = '/standing';
 
+export const appliedNotice = (applicantId: string, name: string): Notice => ({
+  type: 'provider_applied',
+  aboutUserId: applicantId,
+  link: `/operator/providers/${applicantId}`,
+  title: { en: 'An application to review', es: 'Una solicitud por revisar' },
+  body: { en: `${name} is waiting for a decision.`, es: `${name} espera una decisión.` },
+});
+
 export function verifiedNotice(region: Region, validThrough: LocalDate): Notice {
   const { en, es } = formatsOf(region);
   return {

@@ -1,7 +1,8 @@
 import type { Credentials, ProviderKind } from '@dlt/domain/contract/providers';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { onlyRow } from '../../db/rows';
+import { accounts } from '../../db/schema/accounts';
 import {
   applications,
   providers,
@@ -44,6 +45,14 @@ export async function lockProvider(db: Db, userId: string): Promise<ProviderReco
     .where(eq(providers.userId, userId))
     .for('no key update');
   return selectProvider(db, userId);
+}
+
+/** Every operator but the applicant, who may not review their own file. */
+export async function selectReviewers(db: Db, applicantId: string): Promise<{ id: string }[]> {
+  return db
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(and(eq(accounts.operator, true), ne(accounts.id, applicantId)));
 }
 
 export async function updateProvider(
