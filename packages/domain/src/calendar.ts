@@ -53,6 +53,12 @@ export function addWeeks(date: LocalDate, weeks: number): LocalDate {
   return addDays(date, weeks * WEEKDAYS.length);
 }
 
+/** The same time on the region's clocks, even if they change in between. */
+export function weeksAfter(instant: Date, weeks: number, timeZone: string): Date {
+  const { date, minuteOfDay } = wallClockAt(instant, timeZone);
+  return instantAt(addWeeks(date, weeks), minuteOfDay, timeZone);
+}
+
 export function daysBetween(from: LocalDate, to: LocalDate): number {
   return Temporal.PlainDate.from(from).until(to).days;
 }

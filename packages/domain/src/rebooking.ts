@@ -1,10 +1,9 @@
-import { addWeeks, instantAt, wallClockAt } from './calendar';
+import { weeksAfter } from './calendar';
 
 /** The same weekday and wall-clock time, in the first later week that is still to come. */
 export function sameTimeNextWeek(start: Date, now: Date, timeZone: string): Date {
-  const { date, minuteOfDay } = wallClockAt(start, timeZone);
   for (let weeks = 1; ; weeks++) {
-    const next = instantAt(addWeeks(date, weeks), minuteOfDay, timeZone);
+    const next = weeksAfter(start, weeks, timeZone);
     if (next > now) return next;
   }
 }

@@ -26,7 +26,16 @@ const endsAfterStart = z.refine<{ start: Date; end: Date }>(({ start, end }) => 
 const span = z.object({ start: instant, end: instant });
 const slot = span.extend({ id, instructorId: id, booked: z.boolean() });
 
-const timeOfDay = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
+const timeOfDay = z
+  .string()
+  .refine(
+    (time) => /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/.test(time),
+    problem({
+      en: 'Enter a time as HH:MM, such as 09:00.',
+      es: 'Escribe la hora como HH:MM, por ejemplo 09:00.',
+    }),
+  )
+  .describe('HH:MM, from 00:00 to 24:00');
 export const dailyHours = z
   .object({ from: timeOfDay, to: timeOfDay })
   .refine(({ from, to }) => from < to, { path: ['to'], ...endsTooEarly });
@@ -45,6 +54,7 @@ export type DaysOff = z.input<typeof daysOff>;
 export const privateEntryForm = span
   .extend({ title: requiredText(80), place: place.nullish() })
   .check(endsAfterStart);
+export const weeksRunning = z.int().min(1).max(52).default(1);
 const privateEntry = span.extend({ id, title: z.string(), place: place.nullable() });
 
 /** A lesson or a private entry, with the drive that leads to it. */
@@ -144,8 +154,8 @@ export const availabilityEndpoints = {
     path: '/me/private-entries',
     access: 'instructor',
     status: 201,
-    summary: 'Block time for something booked elsewhere',
-    body: privateEntryForm,
+    summary: 'Block time for something booked elsewhere, for so many `weeks` running',
+    body: privateEntryForm.safeExtend({ weeks: weeksRunning }),
     reply: privateEntry,
   },
   replacePrivateEntry: {
@@ -161,8 +171,9 @@ export const availabilityEndpoints = {
     method: 'DELETE',
     path: '/me/private-entries/:id',
     access: 'instructor',
-    summary: 'Remove a private entry, which gives its time back',
+    summary: 'Remove a private entry; `onwards` takes its repeats in later weeks too',
     params: byId,
+    query: z.object({ extent: z.enum(['once', 'onwards']).default('once') }),
   },
   getDiary: {
     method: 'GET',

@@ -1,5 +1,5 @@
 import { wallClockAt, type LocalDate } from '@dlt/domain/calendar';
-import { privateEntryForm, type RunStop } from '@dlt/domain/contract/availability';
+import { privateEntryForm, weeksRunning, type RunStop } from '@dlt/domain/contract/availability';
 import { localDate } from '@dlt/domain/contract/values';
 import { minuteOf, spanOn, timeOfDayAt } from '@dlt/domain/openTime';
 import type { StaticScreenProps } from '@react-navigation/native';
@@ -10,11 +10,13 @@ import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Empty } from '@/components/Empty';
+import { ChoiceField } from '@/components/Form/ChoiceField';
 import { PlaceField } from '@/components/Form/PlaceField';
 import { TextField } from '@/components/Form/TextField';
 import { WhenField } from '@/components/Form/WhenField';
 import { OnceLoaded } from '@/components/OnceLoaded';
 import { Screen } from '@/components/Screen';
+import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { useRegion } from '@/hooks/useAccount';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -29,8 +31,16 @@ import { useGetRunQuery } from '@/store/run';
 import { pickedHours, RangeFields } from './RangeFields';
 import { SavingScreen } from './SavingScreen';
 
+const WEEKS_OFFERED = [1, 2, 4, 8, 12, 26];
+
 const { title, place } = privateEntryForm.shape;
-const entryForm = z.object({ title, place, date: localDate, hours: pickedHours });
+const entryForm = z.object({
+  title,
+  place,
+  date: localDate,
+  hours: pickedHours,
+  weeks: weeksRunning,
+});
 
 export function PrivateEntryScreen({
   route,
@@ -66,6 +76,7 @@ function EntryForm({ date, entry }: { date: LocalDate; entry?: RunStop }): React
     timeOfDayAt(wallClockAt(new Date(instant), timeZone).minuteOfDay);
   const form = useValidatedForm(entryForm, {
     date,
+    weeks: 1,
     title: entry?.title ?? '',
     place: entry?.place ?? null,
     hours: entry
@@ -87,6 +98,17 @@ function EntryForm({ date, entry }: { date: LocalDate; entry?: RunStop }): React
       <TextField control={control} name="title" label={t('diary.entry.name')} />
       <WhenField control={control} name="date" mode="date" label={t('diary.entry.date')} />
       <RangeFields control={control} mode="time" from="hours.from" to="hours.to" />
+      {!entry && (
+        <ChoiceField
+          control={control}
+          name="weeks"
+          label={t('diary.entry.repeat')}
+          options={WEEKS_OFFERED.map((count) => ({
+            value: count,
+            label: t('diary.entry.weeks', { count }),
+          }))}
+        />
+      )}
       <PlaceField
         control={control}
         name="place"
@@ -110,6 +132,7 @@ function RemoveEntry({ id }: { id: string }): ReactNode {
   const goBack = useGoBack();
   const [remove] = useRemovePrivateEntryMutation();
   const [asking, setAsking] = useState(false);
+  const [onwards, setOnwards] = useState(false);
   return (
     <>
       <Button
@@ -125,8 +148,14 @@ function RemoveEntry({ id }: { id: string }): ReactNode {
         title={t('diary.entry.removeTitle')}
         message={t('diary.entry.removeHelp')}
         confirmLabel={t('common.remove')}
-        onConfirm={() => remove({ params: { id } }).unwrap().then(goBack)}
-      />
+        onConfirm={() =>
+          remove({ params: { id }, query: { extent: onwards ? 'onwards' : 'once' } })
+            .unwrap()
+            .then(goBack)
+        }
+      >
+        <SwitchRow title={t('diary.entry.removeRepeats')} value={onwards} onChange={setOnwards} />
+      </ConfirmSheet>
     </>
   );
 }

@@ -164,6 +164,45 @@ describe('private entries', () => {
     expect(await slotsOn(instructor)).toEqual(['09:00-17:00']);
   });
 
+  test('repeat at one local time, and go singly or from a week onwards', async ({ town }) => {
+    const { api } = await town.instructor();
+    const sundays = ['2027-03-14', '2027-03-21', '2027-03-28', '2027-04-04', '2027-04-11'];
+    async function entries() {
+      const runs = await Promise.all(sundays.map((date) => api.getRun({ query: { date } })));
+      return runs.flatMap(({ items }) => items);
+    }
+    await api.addPrivateEntry({
+      body: { ...during('13:00', '14:00', sundays[0]), title: 'Pupil', weeks: 4 },
+    });
+    await api.addPrivateEntry({ body: { ...during('12:00', '13:00', sundays[4]), title: 'Test' } });
+
+    const [first, second, third] = await entries();
+    expect([second, third]).toMatchObject([
+      during('13:00', '14:00', sundays[1]),
+      during('12:00', '13:00', sundays[2]),
+    ]);
+    await api.removePrivateEntry({ params: first });
+    expect(await entries()).toHaveLength(4);
+    await api.removePrivateEntry({ params: second, query: { extent: 'onwards' } });
+    expect(await entries()).toMatchObject([{ title: 'Test' }]);
+  });
+
+  test('repeat in every week or none, and name the lesson in the way', async ({ town }) => {
+    const instructor = await town.instructor();
+    await workTuesdays(instructor, '09:00', '17:00');
+    await book(town, instructor, '10:00', { start: '2027-01-26T10:00:00Z' });
+
+    await expect(
+      instructor.api.addPrivateEntry({
+        body: { ...during('10:30', '11:30'), title: 'Pupil', weeks: 4 },
+      }),
+    ).rejects.toMatchObject({
+      code: 'time_booked',
+      message: expect.stringContaining('26 Jan, 10:00'),
+    });
+    expect(await slotsOn(instructor)).toEqual(['09:00-17:00']);
+  });
+
   test('stay as they were when a change is refused', async ({ town }) => {
     const [instructor, other] = [await openInstructor(town), await town.instructor()];
     const enter = (from, to) =>

@@ -7,6 +7,7 @@ import type { z } from 'zod';
 import type { ExceptionRow } from '../../db/schema/availability';
 import type { Actor } from '../../http/gate';
 import { found } from '../../http/refusal';
+import { formatsOf } from '../../region/formats';
 import type { Context } from '../../runtime/context';
 import { todayIn } from '../../runtime/today';
 import { editDiary, requireUnbooked, requireWithinReach } from './editing';
@@ -38,7 +39,8 @@ export function addDaysOff(
   requireWithinReach(ctx, span, 'to');
   return editDiary(ctx, actor, async (tx) => {
     const others = await selectDaysOff(tx.db, actor.id, new Date(span.start));
-    if (others.some((other) => overlaps(spanOfRow(other), span))) throw overlap();
+    const clash = others.find((other) => overlaps(spanOfRow(other), span));
+    if (clash) throw overlap(clash.startsAt, formatsOf(tx.region));
     await requireUnbooked(tx, actor.id, span);
     const row = await insertException(tx.db, {
       ...columnsOf(span),

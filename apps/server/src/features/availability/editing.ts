@@ -1,6 +1,7 @@
 import type { Span } from '@dlt/domain/spans';
 import { DAY } from '@dlt/domain/time';
 import type { Actor } from '../../http/gate';
+import { formatsOf } from '../../region/formats';
 import { transaction, type Context, type Tx } from '../../runtime/context';
 import { alreadyOver, timeBooked, tooFarAhead } from './refusals';
 import { lockDiary, selectSlots } from './slotQueries';
@@ -28,5 +29,6 @@ export function requireWithinReach({ clock }: Context, { end }: Span, field = 'e
 /** Lessons that are over do not stand in the way. */
 export async function requireUnbooked(tx: Tx, instructorId: string, span: Span): Promise<void> {
   const slots = await selectSlots(tx.db, instructorId, span);
-  if (slots.some(({ booked, endsAt }) => booked && endsAt > tx.clock.now())) throw timeBooked();
+  const lesson = slots.find(({ booked, endsAt }) => booked && endsAt > tx.clock.now());
+  if (lesson) throw timeBooked(lesson.startsAt, formatsOf(tx.region));
 }

@@ -41,8 +41,8 @@ export const availabilityFeature: Feature = {
     route(endpoints.replacePrivateEntry, ({ ctx, actor, params, body }) =>
       replaceEntry(ctx, actor, params.id, body),
     ),
-    route(endpoints.removePrivateEntry, ({ ctx, actor, params }) =>
-      removeEntry(ctx, actor, params.id),
+    route(endpoints.removePrivateEntry, ({ ctx, actor, params, query }) =>
+      removeEntry(ctx, actor, params.id, query.extent),
     ),
 
     route(endpoints.getDiary, ({ ctx, actor, query }) => weekOf(ctx, actor, query.date)),

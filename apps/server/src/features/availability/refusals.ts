@@ -1,4 +1,5 @@
 import { Refusal } from '../../http/refusal';
+import type { LocalFormats } from '../../region/formats';
 
 export const alreadyOver = (field: string): Refusal =>
   new Refusal(
@@ -19,16 +20,16 @@ export const tooFarAhead = (field: string): Refusal =>
     { field },
   );
 
-export const overlap = (): Refusal =>
+export const overlap = (from: Date, { en, es }: LocalFormats): Refusal =>
   new Refusal(409, 'overlap', {
-    en: 'That overlaps something already in your diary.',
-    es: 'Se solapa con algo que ya está en tu agenda.',
+    en: `That overlaps something in your diary on ${en.day(from)}.`,
+    es: `Se solapa con algo de tu agenda el ${es.day(from)}.`,
   });
 
-export const timeBooked = (): Refusal =>
+export const timeBooked = (start: Date, { en, es }: LocalFormats): Refusal =>
   new Refusal(409, 'time_booked', {
-    en: 'A lesson is booked in that time. Cancel or decline it first.',
-    es: 'Hay una clase reservada en ese horario. Cancélala o recházala primero.',
+    en: `A lesson is booked for ${en.dayAndTime(start)}. Cancel or decline it first.`,
+    es: `Hay una clase reservada el ${es.dayAndTime(start)}. Cancélala o recházala primero.`,
   });
 
 export const entryTooLong = (): Refusal =>

@@ -6,6 +6,7 @@ import type { SlotRow } from '../../db/schema/availability';
 import type { Actor } from '../../http/gate';
 import { pageOf, timeCursor } from '../../http/paging';
 import { found } from '../../http/refusal';
+import { formatsOf } from '../../region/formats';
 import type { Context, Tx } from '../../runtime/context';
 import { startOfToday } from '../../runtime/today';
 import { selectEntries } from './commitmentQueries';
@@ -54,11 +55,11 @@ async function changeTime(
 export function addTime(ctx: Context, actor: Actor, asked: Span): Promise<Slot> {
   const span = fromToday(ctx, asked);
   return editDiary(ctx, actor, async (tx) => {
-    const inTheWay = [
+    const [clash] = [
       ...(await selectSlots(tx.db, actor.id, span)),
       ...(await selectEntries(tx.db, actor.id, span)),
     ];
-    if (inTheWay.length > 0) throw overlap();
+    if (clash) throw overlap(clash.startsAt, formatsOf(tx.region));
     await changeTime(tx, actor.id, 'added', span);
     return withStartAndEnd(onlyRow(await selectSlots(tx.db, actor.id, span)));
   });
@@ -75,7 +76,7 @@ export function removeTime(ctx: Context, actor: Actor, asked: Span): Promise<voi
 export function removeSlot(ctx: Context, actor: Actor, id: string): Promise<void> {
   return editDiary(ctx, actor, async (tx) => {
     const slot = found(await selectSlot(tx.db, actor.id, id));
-    if (slot.booked) throw timeBooked();
+    if (slot.booked) throw timeBooked(slot.startsAt, formatsOf(tx.region));
     await changeTime(tx, actor.id, 'removed', spanOfRow(slot));
   });
 }
