@@ -8,6 +8,7 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { haptics } from '@/device/haptics';
 import { useFormats } from '@/hooks/useFormats';
+import { useSettled } from '@/hooks/useSettled';
 import { useChangeStatusMutation } from '@/store/trips';
 
 /** An instructor's two answers to a lesson request, and when the chance to give one ends. */
@@ -16,8 +17,14 @@ export function AnswerRequest({ lesson }: { lesson: Lesson }): ReactNode {
   const { dayAndTime } = useFormats();
   const [changeStatus, { isLoading }] = useChangeStatusMutation();
   const [declining, setDeclining] = useState(false);
+  const { id, start, durationMin } = lesson;
+  // The next request takes the place of one just answered, right under the finger.
+  const settled = useSettled([id, start, durationMin].join());
   const answer = (status: 'confirmed' | 'declined', reason?: string): Promise<unknown> =>
-    changeStatus({ params: { id: lesson.id }, body: { status, reason } }).unwrap();
+    changeStatus({
+      params: { id },
+      body: { status, reason, expectedTime: { start, durationMin } },
+    }).unwrap();
 
   return (
     <>
@@ -38,6 +45,7 @@ export function AnswerRequest({ lesson }: { lesson: Lesson }): ReactNode {
           online
           grow
           label={t('diary.requests.accept')}
+          disabled={!settled}
           busy={isLoading && !declining}
           onPress={() => answer('confirmed').then(haptics.success, announceFailure)}
         />

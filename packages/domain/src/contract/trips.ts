@@ -140,6 +140,10 @@ const statusChange = z.object({
   fareCash: amount.optional(),
   cashReceived: amount.optional(),
   pickupCode: typedText(10).optional(),
+  expectedTime: z
+    .object({ start: instant, durationMin: z.int() })
+    .optional()
+    .describe("The lesson's time as it was shown; 409 if the learner has moved it since"),
 });
 export type StatusChange = z.output<typeof statusChange>;
 

@@ -1,5 +1,6 @@
 import { HOUR } from '@dlt/domain/time';
 import { describe, expect } from 'vitest';
+import { review } from '../../../test/applications';
 import { at, book, openInstructor, setStatus, slotsOn, timesFor } from '../../../test/diaries';
 import { test } from '../../../test/town';
 
@@ -12,6 +13,18 @@ async function confirmedAtTen(town) {
   const lastNotice = async () => (await instructor.api.listNotifications()).items[0];
   return { instructor, learner, lesson, params, change, lastNotice };
 }
+
+test('a learner whose instructor is no longer verified is told to choose another', async ({
+  town,
+}) => {
+  const { instructor, learner } = await confirmedAtTen(town);
+  await review(await town.operator(), instructor, 'withdrawn', { reason: 'Certificate revoked' });
+
+  await expect(learner.api.getInstructor({ params: instructor })).rejects.toMatchObject({
+    status: 404,
+    message: expect.stringContaining('not taking bookings'),
+  });
+});
 
 describe('moving', () => {
   test('may overlap the old time, and is priced and requested anew', async ({ town }) => {
@@ -29,6 +42,23 @@ describe('moving', () => {
     expect(await slotsOn(instructor)).toEqual(['09:00-10:30', '10:30-12:00 booked', '12:00-17:00']);
     expect(await lastNotice()).toMatchObject({ type: 'lesson_moved' });
   });
+
+  test.for([{ start: at('14:00') }, { durationMin: 120 }])(
+    'to %o voids an answer to the time before',
+    async (move, { town }) => {
+      const { instructor, lesson, change } = await confirmedAtTen(town);
+      const moved = await change(move);
+
+      for (const answer of ['confirmed', 'declined']) {
+        await expect(
+          setStatus(instructor, lesson, answer, { expectedTime: lesson }),
+        ).rejects.toMatchObject({ status: 409, code: 'lesson_moved' });
+      }
+      expect(
+        await setStatus(instructor, lesson, 'confirmed', { expectedTime: moved }),
+      ).toMatchObject({ status: 'confirmed' });
+    },
+  );
 
   test('leaves the old booking standing when the new time cannot be had', async ({ town }) => {
     const { instructor, learner, params, change } = await confirmedAtTen(town);

@@ -99,3 +99,10 @@ export const badDates = (maxDays: number): Refusal =>
     },
     { field: 'to' },
   );
+
+/** The same for an unknown id, so it tells nobody who has applied or lapsed. */
+export const notListed = (): Refusal =>
+  new Refusal(404, 'not_found', {
+    en: 'This instructor is not taking bookings. Choose another from the list.',
+    es: 'Este instructor no acepta reservas. Elige otro de la lista.',
+  });

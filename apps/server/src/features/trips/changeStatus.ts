@@ -3,6 +3,7 @@ import { noShowFrom } from '@dlt/domain/jobTimes';
 import { cancelNeedsReason, everMoves, mayMove } from '@dlt/domain/lifecycle';
 import { roundMoney } from '@dlt/domain/money';
 import { ABOARD, BEFORE_PICKUP } from '@dlt/domain/statuses';
+import { between, MINUTE } from '@dlt/domain/time';
 import type { TripRow } from '../../db/schema/trips';
 import type { Actor } from '../../http/gate';
 import { found, Refusal, wrongRole } from '../../http/refusal';
@@ -13,6 +14,7 @@ import { moveTrip, type TripChange } from './moveTrip';
 import { tryPickupCode } from './pickupCode';
 import { lockTripOf, updateTrip } from './queries';
 import {
+  lessonMoved,
   lessonStillAhead,
   noShowTooEarly,
   noShowWithoutWaiting,
@@ -66,6 +68,13 @@ function changeFor(ctx: Context, trip: TripRow, side: Side, asked: StatusChange)
   return { status };
 }
 
+function requireTimeAsShown({ startsAt, endsAt }: TripRow, { expectedTime }: StatusChange): void {
+  if (!expectedTime) return;
+  const { start, durationMin } = expectedTime;
+  if (between(start, startsAt) !== 0 || between(start, endsAt) !== durationMin * MINUTE)
+    throw lessonMoved();
+}
+
 export async function changeStatus(
   ctx: Context,
   actor: Actor,
@@ -77,6 +86,7 @@ export async function changeStatus(
     const side = sideOf(trip, actor);
     const isOwnMove = everMoves(trip.kind, asked.status, side);
     if (!isOwnMove && everMoves(trip.kind, asked.status, 'provider')) throw wrongRole();
+    requireTimeAsShown(trip, asked);
     if (isOwnMove && trip.status === asked.status) return trip;
     if (!mayMove(trip, asked.status, side)) throw wrongStatus();
 

@@ -9,6 +9,12 @@ export const wrongStatus = (): Refusal =>
     es: 'Eso no se puede hacer en este punto del viaje.',
   });
 
+export const lessonMoved = (): Refusal =>
+  new Refusal(409, 'lesson_moved', {
+    en: 'The learner has just moved this lesson. Look at the new time, then answer again.',
+    es: 'El alumno acaba de cambiar esta clase. Mira la nueva hora y vuelve a responder.',
+  });
+
 export const alreadyOnAJob = (): Refusal =>
   new Refusal(409, 'job_under_way', {
     en: 'Finish the job that you are on first.',
