@@ -7,6 +7,7 @@ import { useToday } from '@/hooks/useToday';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { useApplyMutation } from '@/store/verification';
 import { failureOf } from '@/utils/failure';
+import { resumed, type Draft } from './draft';
 import { FIELDS_BY_STEP, stepsFor, type Step } from './steps';
 import {
   lastSent,
@@ -15,13 +16,6 @@ import {
   type TypedApplication,
   type Unfinished,
 } from './typedApplication';
-
-interface Draft {
-  /** The values that it started from. It is out of date once the server holds others. */
-  basis: string;
-  values: Unfinished;
-  step: Step;
-}
 
 interface ApplicationInProgress extends InApplication {
   steps: Step[];
@@ -48,8 +42,7 @@ export function useApplication(
   const [apply, { isLoading: sending }] = useApplyMutation();
   const [stored, store] = useRemembered<Draft>('application');
   const untouched = provider ? lastSent(provider, currency) : BLANK;
-  const basis = JSON.stringify(untouched);
-  const draft = stored?.basis === basis ? stored : undefined;
+  const draft = stored && resumed(stored, untouched);
 
   const form = useValidatedForm(typedApplication(currency, useToday()), draft?.values ?? untouched);
   const { control, subscribe } = form;
@@ -62,7 +55,7 @@ export function useApplication(
   const [seenSummary, setSeenSummary] = useState(firstStep === 'check' || step === 'check');
 
   const keepDraft = (at: Step): void =>
-    store({ basis, step: at, values: structuredClone(form.getValues()) });
+    store({ basis: untouched, step: at, values: structuredClone(form.getValues()) });
 
   const onChange = useEffectEvent((name: Path<TypedApplication>) => {
     keepDraft(step);
