@@ -3,6 +3,7 @@ import { ACTIVE } from '@dlt/domain/statuses';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BookAgain } from '@/components/BookAgain';
 import { Card } from '@/components/Card';
 import { CashLine } from '@/components/CashLine';
 import { Icon, type IconName } from '@/components/Icon';
@@ -45,6 +46,7 @@ export const TripCard = memo(function TripCard({ trip }: { trip: Trip }): ReactN
         <CashLine trip={trip} />
       </Tappable>
       <RateTrip trip={trip} />
+      <BookAgain trip={trip} variant="outlined" />
     </Card>
   );
 });

@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AnswerRequest } from '@/components/AnswerRequest';
+import { BookAgain } from '@/components/BookAgain';
 import { Button } from '@/components/Button';
 import { CancelTripSheet } from '@/components/CancelTripSheet';
 import { Column } from '@/components/Layout';
@@ -31,6 +32,7 @@ export function TripActions({ trip }: { trip: Trip }): ReactNode {
         />
       )}
       {trip.kind === 'lesson' && side === 'customer' && <LearnerActions {...trip} />}
+      <BookAgain trip={trip} />
       {mayMove(trip, 'cancelled', side) && (
         <Button
           online
@@ -48,12 +50,10 @@ function LearnerActions({ id: lessonId, instructorId, status, start }: Lesson): 
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const inTime = isInTimeToChange(start, useNow(10 * SECOND));
-  if (!instructorId || ACTIVE.includes(status)) return null;
+  if (!instructorId || ACTIVE.includes(status) || !UNFINISHED.includes(status)) return null;
 
   const open = (purpose: Purpose): void =>
     navigate('BookLesson', { instructorId, lessonId, purpose });
-  if (!UNFINISHED.includes(status))
-    return <Button online label={t('trips.bookAgain')} onPress={() => open('again')} />;
 
   return (
     <>

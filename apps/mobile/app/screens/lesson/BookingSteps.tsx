@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { announce } from '@/components/Banner';
 import { Button, GlyphButton } from '@/components/Button';
@@ -10,15 +10,14 @@ import { Text } from '@/components/Text';
 import { useFormats } from '@/hooks/useFormats';
 import { DetailsStep } from './DetailsStep';
 import { TimeStep } from './TimeStep';
-import { useBooking, type BookingSubject } from './useBooking';
+import { startsWithTime, useBooking, type BookingSubject } from './useBooking';
 
 export function BookingSteps(subject: BookingSubject): ReactNode {
   const { t } = useTranslation();
   const { dayAndTime, money } = useFormats();
   const navigation = useNavigation();
   const booking = useBooking(subject);
-  const { purpose, quote, pickup, sent, moves, failure } = booking;
-  const [choosingTime, setChoosingTime] = useState(purpose === 'new' || purpose === 'move');
+  const { purpose, step, quote, pickup, sent, moves, failure } = booking;
   const needsAnswer = purpose === 'new' || purpose === 'again' || moves;
   const title = t(`booking.title.${purpose}`);
 
@@ -32,13 +31,13 @@ export function BookingSteps(subject: BookingSubject): ReactNode {
 
   function goOn(): void {
     // From here the pickup stays put, even if it was following the phone.
-    booking.choose({ ...(pickup && { pickup }), placesChanged: false });
-    setChoosingTime(false);
+    booking.choose({ ...(pickup && { pickup }), placesChanged: false, step: 'details' });
   }
+  const changeTime = (): void => booking.choose({ step: 'time' });
 
   return (
     <>
-      {choosingTime ? (
+      {step === 'time' ? (
         <Screen
           key="time"
           title={title}
@@ -59,14 +58,8 @@ export function BookingSteps(subject: BookingSubject): ReactNode {
         <Screen
           key="details"
           title={title}
-          {...((purpose === 'new' || purpose === 'move') && {
-            left: (
-              <GlyphButton
-                icon="arrow-back"
-                label={t('common.back')}
-                onPress={() => setChoosingTime(true)}
-              />
-            ),
+          {...(startsWithTime(purpose) && {
+            left: <GlyphButton icon="arrow-back" label={t('common.back')} onPress={changeTime} />,
           })}
           footer={
             <>
@@ -81,7 +74,7 @@ export function BookingSteps(subject: BookingSubject): ReactNode {
             </>
           }
         >
-          <DetailsStep booking={booking} onChangeTime={() => setChoosingTime(true)} />
+          <DetailsStep booking={booking} onChangeTime={changeTime} />
         </Screen>
       )}
       <LeaveGuard

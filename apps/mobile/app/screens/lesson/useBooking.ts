@@ -6,10 +6,10 @@ import type { Lesson } from '@dlt/domain/contract/trips';
 import type { Place } from '@dlt/domain/contract/values';
 import { sameTimeNextWeek } from '@dlt/domain/rebooking';
 import { blurred } from '@dlt/domain/travel';
-import { useState } from 'react';
 import type { Query } from '@/components/Loaded';
 import { serverNow } from '@/config/serverClock';
 import { useRegion } from '@/hooks/useAccount';
+import { useScreenState } from '@/hooks/useScreenState';
 import {
   useBookLessonMutation,
   useChangeLessonMutation,
@@ -20,6 +20,9 @@ import { useLessonPickup } from './useLessonPickup';
 
 export type Purpose = 'new' | 'again' | 'move' | 'places';
 
+export const startsWithTime = (purpose: Purpose): boolean =>
+  purpose === 'new' || purpose === 'move';
+
 export interface BookingSubject {
   instructor: Instructor;
   purpose: Purpose;
@@ -27,6 +30,7 @@ export interface BookingSubject {
 }
 
 interface Choices {
+  step: 'time' | 'details';
   day: LocalDate;
   durationMin: LessonDuration;
   start?: string;
@@ -66,13 +70,21 @@ export function useBooking(subject: BookingSubject): Booking {
   const attempt = changing ? changed : booked;
   const failure = attempt.error && failureOf(attempt.error);
 
-  const [chosen, setChosen] = useState<Partial<Choices> & Pick<Choices, 'day'>>(() => {
-    const start =
-      changing?.start ??
-      (lesson && sameTimeNextWeek(new Date(lesson.start), serverNow(), timeZone).toISOString());
-    return { start, day: dateAt(new Date(start ?? instructor.nextStart ?? serverNow()), timeZone) };
-  });
+  const [chosen, setChosen] = useScreenState<Partial<Choices> & Pick<Choices, 'day'>>(
+    'booking',
+    [purpose, instructor.id, lesson?.id].join(),
+    () => {
+      const start =
+        changing?.start ??
+        (lesson && sameTimeNextWeek(new Date(lesson.start), serverNow(), timeZone).toISOString());
+      return {
+        start,
+        day: dateAt(new Date(start ?? instructor.nextStart ?? serverNow()), timeZone),
+      };
+    },
+  );
   const choices: Choices = {
+    step: startsWithTime(purpose) ? 'time' : 'details',
     durationMin: (lesson?.durationMin ?? 60) as LessonDuration,
     pickup: lesson?.pickup ?? usual.place,
     dropOff: lesson?.dropOff ?? null,
