@@ -1,5 +1,6 @@
+import { expectOpen } from './support/booking';
 import { expect, test } from './support/fixtures';
-import { openTab, tap } from './support/gestures';
+import { button, fillIn, openTab, select, tap, toggle } from './support/gestures';
 
 const [FIRST_HOUR, HOURS_SHOWN] = [7, 14];
 
@@ -12,45 +13,16 @@ async function spotOn(page, weekday, hour) {
   };
 }
 
-function expectOpen({ api }, date) {
-  return expect.poll(async () => {
-    const { items } = await api.listSlots({ query: { from: date, to: date } });
-    return items
-      .filter(({ booked }) => !booked)
-      .map(({ start, end }) => `${start.slice(11, 16)}-${end.slice(11, 16)}`);
-  });
-}
-
-async function fillIn(scope, values) {
-  for (const [label, value] of Object.entries(values)) {
-    await scope.getByLabel(label, { exact: true }).fill(value);
-  }
-}
-
 async function save(page) {
   await tap(page, 'Save');
   await tap(page, 'Dismiss');
 }
 
-test('an instructor lays out a week and keeps it', async ({ town, phone }) => {
-  const instructor = await town.instructor({ hours: [] });
-  const page = await phone(instructor, { path: 'diary' });
-
-  await test.step('weekly hours', async () => {
-    await tap(page, 'Set weekly hours');
-    await tap(page, 'Add other hours');
-    const saturday = page.getByRole('group', { name: 'Hours 2' });
-    await fillIn(saturday, { From: '10:00', Until: '08:00' });
-    await tap(page, 'Save');
-    await expect(saturday).toContainText('Choose at least one day.');
-    await expect(saturday).toContainText('The end must come after the start.');
-    await saturday.getByRole('checkbox', { name: 'Saturday' }).click();
-    await fillIn(saturday, { Until: '13:00' });
-    await save(page);
-    await expectOpen(instructor, '2027-01-22').toEqual(['09:00-17:00']);
-    await expectOpen(instructor, '2027-01-23').toEqual(['10:00-13:00']);
-    await expect(page.getByRole('button', { name: 'Set weekly hours' })).toBeHidden();
+test('an instructor makes exceptions to the weekly hours', async ({ town, phone }) => {
+  const instructor = await town.instructor({
+    hours: [1, 2, 3, 4, 5].map((weekday) => ({ weekday, from: '09:00', to: '17:00' })),
   });
+  const page = await phone(instructor, { path: 'diary' });
 
   await test.step('a click, a drag and typed times', async () => {
     const [noon, from, to] = [
@@ -78,20 +50,24 @@ test('an instructor lays out a week and keeps it', async ({ town, phone }) => {
     await tap(page, 'Private entry');
     await expect(page.getByRole('dialog')).toBeHidden();
     await fillIn(page, { Title: 'Mock test', From: '10:00', Until: '11:30' });
+    await select(page, /^Repeat/, 'for 2 weeks');
     await tap(page, 'Place (optional)');
     await page.getByRole('dialog').getByRole('textbox').fill('driving test');
     await tap(page, /^Driving Test Centre/);
     await save(page);
     await expectOpen(instructor, '2027-01-14').toEqual(['09:00-10:00', '11:30-17:00']);
+    await expectOpen(instructor, '2027-01-21').toEqual(['09:00-10:00', '11:30-17:00']);
 
     await tap(page, /^Mock test/);
-    await fillIn(page, { Date: '2027-01-15' });
+    await fillIn(page, { Until: '12:00' });
     await save(page);
-    await expectOpen(instructor, '2027-01-14').toEqual(['09:00-17:00']);
-    await tap(page, /^Mock test, Private, Fri/);
+    await expectOpen(instructor, '2027-01-14').toEqual(['09:00-10:00', '12:00-17:00']);
+    await tap(page, /^Mock test, Private, Thu/);
     await tap(page, 'Remove entry');
+    await toggle(page, /later weeks/);
     await tap(page, 'Remove');
-    await expectOpen(instructor, '2027-01-15').toEqual(['09:00-17:00']);
+    await expectOpen(instructor, '2027-01-14').toEqual(['09:00-17:00']);
+    await expectOpen(instructor, '2027-01-21').toEqual(['09:00-17:00']);
   });
 
   await test.step('a holiday, undone', async () => {
@@ -147,14 +123,12 @@ test('an instructor sets terms, answers requests and subscribes to them', async 
     await openTab(page, 'More');
     await tap(page, 'Prices and terms');
     await fillIn(page, { 'Hourly price': '£38', 'Evenings and weekends': '44,50' });
-    await tap(page, /^Break between lessons/);
-    await page.getByRole('radio', { name: '15 min' }).click();
+    await select(page, /^Break between lessons/, '15 min');
     await save(page);
 
     await tap(page, 'Service area');
-    await page.getByRole('switch', { name: 'Only pick up near me' }).click();
-    await tap(page, /^Distance/);
-    await page.getByRole('radio', { name: '2 km' }).click();
+    await toggle(page, 'Only pick up near me');
+    await select(page, /^Distance/, '2 km');
     await save(page);
     expect(await instructor.api.getMyProvider()).toMatchObject({
       hourlyPrice: 38,
@@ -178,12 +152,21 @@ test('an instructor sets terms, answers requests and subscribes to them', async 
       page.getByRole('group', { name }),
     );
     await expect(morning).toContainText('Answer by Mon 11 Jan, 18:00');
+    // The second half of a double tap lands on the request that comes up in its place.
+    const secondTap = page.waitForFunction(() => {
+      const buttons = document
+        .querySelector('[aria-label="Sample Pupil"]')
+        ?.querySelectorAll('button');
+      [...(buttons ?? [])].at(-1)?.click();
+      return buttons?.length;
+    });
     await tap(morning, 'Accept');
+    await secondTap;
     await expect(evening).toContainText('£45.00');
     await tap(evening, 'Decline');
     await tap(page, 'Decline request');
 
-    await expect(page.getByRole('button', { name: /^Sample Learner, Confirmed/ })).toBeVisible();
+    await expect(button(page, /^Sample Learner, Confirmed/)).toBeVisible();
     await expectOpen(instructor, '2027-01-12').toEqual(['09:00-10:00', '11:00-20:00']);
   });
 
@@ -196,7 +179,7 @@ test('an instructor sets terms, answers requests and subscribes to them', async 
 
     await tap(page, 'Switch the feed off');
     await tap(page.getByRole('dialog'), 'Switch the feed off');
-    await expect(page.getByRole('button', { name: 'Make my calendar link' })).toBeVisible();
+    await expect(button(page, 'Make my calendar link')).toBeVisible();
     expect((await fetch(link)).status).toBe(404);
   });
 });

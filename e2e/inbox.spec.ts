@@ -1,25 +1,18 @@
 import { MINUTE } from '@dlt/domain/time';
+import { confirmedLesson, requestedLesson } from './support/booking';
 import { expect, test } from './support/fixtures';
-import { tap } from './support/gestures';
+import { button, tap } from './support/gestures';
 
-async function bookLesson(town, learner, instructor, start) {
-  const { id } = await learner.api.bookLesson({
-    body: { instructorId: instructor.id, start, durationMin: 60, pickup: town.place(0, 0) },
-  });
-  const params = { id };
-  return { params, moveTo: (status) => instructor.api.changeStatus({ params, body: { status } }) };
-}
+const start = '2027-01-11T10:00:00Z';
 
 test("a learner is told of each step as the instructor's phone comes closer", async ({
   town,
   phone,
 }) => {
-  const [learner, instructor] = [await town.customer(), await town.instructor()];
-  const { params, moveTo } = await bookLesson(town, learner, instructor, '2027-01-11T10:00:00Z');
-  await moveTo('confirmed');
+  const { learner, instructor, params, moveTo } = await confirmedLesson(town, { start });
   const page = await phone(learner);
   const banner = (text) => page.getByRole('alert').getByRole('button', { name: text });
-  await expect(page.getByRole('button', { name: 'Notifications, 1 unread' })).toBeVisible();
+  await expect(button(page, 'Notifications, 1 unread')).toBeVisible();
 
   await town.advance(246 * MINUTE);
   await expect(banner('They have not set off yet')).toBeVisible();
@@ -35,20 +28,19 @@ test("a learner is told of each step as the instructor's phone comes closer", as
 
   await tap(page, 'Back');
   await tap(page, 'Notifications, 3 unread');
-  await expect(page.getByRole('button', { name: 'Unread' })).toContainText([
+  await expect(button(page, 'Unread')).toContainText([
     'on the way',
     'running late',
     'Lesson confirmed',
   ]);
   await tap(page, 'Mark all as read');
-  await expect(page.getByRole('button', { name: 'Unread' })).toHaveCount(0);
+  await expect(button(page, 'Unread')).toHaveCount(0);
   await tap(page, 'Back');
   await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
 });
 
 test("five tabs stay live on four of the browser's six connections", async ({ town, phone }) => {
-  const [learner, instructor] = [await town.customer(), await town.instructor()];
-  const { moveTo } = await bookLesson(town, learner, instructor, '2027-01-11T10:00:00Z');
+  const { learner, moveTo } = await requestedLesson(town, { start });
   const opener = await phone(learner, { path: 'inbox' });
   await expect(opener.getByText('Nothing yet')).toBeVisible();
   const waiting = new Set();
@@ -69,6 +61,5 @@ test("five tabs stay live on four of the browser's six connections", async ({ to
   await expect.poll(() => waiting.size).toBe(4);
 
   await moveTo('confirmed');
-  for (const tab of tabs)
-    await expect(tab.getByRole('button', { name: 'Unread' })).toContainText('Lesson confirmed');
+  for (const tab of tabs) await expect(button(tab, 'Unread')).toContainText('Lesson confirmed');
 });

@@ -1,22 +1,16 @@
 import { HOUR, MINUTE } from '@dlt/domain/time';
+import { confirmedLesson } from './support/booking';
 import { expect, test } from './support/fixtures';
-import { swipe, tap } from './support/gestures';
+import { button, sees, swipe, tap } from './support/gestures';
 
 test("an instructor works through the day's lessons", async ({ town, phone }) => {
   const instructor = await town.instructor();
   async function booked(name, time, { pickupCode = false, ...details }) {
-    const { api } = await town.customer({ name });
-    await api.changePreferences({ body: { pickupCode } });
-    const lesson = await api.bookLesson({
-      body: {
-        instructorId: instructor.id,
-        start: `2027-01-11T${time}:00Z`,
-        durationMin: 60,
-        ...details,
-      },
-    });
-    await instructor.api.changeStatus({ params: lesson, body: { status: 'confirmed' } });
-    return () => api.getTrip({ params: lesson });
+    const learner = await town.customer({ name });
+    await learner.api.changePreferences({ body: { pickupCode } });
+    const start = `2027-01-11T${time}:00Z`;
+    const { params } = await confirmedLesson(town, { instructor, learner, start, ...details });
+    return () => learner.api.getTrip({ params });
   }
   const first = await booked('Sample Ann', '10:00', {
     pickup: town.place(0, 0),
@@ -48,13 +42,13 @@ test("an instructor works through the day's lessons", async ({ town, phone }) =>
     await expect(page.getByText('That is not the code. Tries left: 4.')).toBeVisible();
     await page.getByRole('textbox', { name: 'Code' }).fill((await first()).pickupCode);
     await tap(page, 'Start');
-    await expect(page.getByText('60 min left').filter({ visible: true })).toBeVisible();
+    await sees(page, '60 min left');
 
     await swipe(page, 'Complete');
     await page.getByLabel('Cash received').fill('£35');
     await expect(page.getByText('That is £5.00 short.')).toBeVisible();
     await tap(page, 'Complete lesson');
-    await expect(page.getByRole('button', { name: /Completed.*Sample Ann/ })).toBeVisible();
+    await expect(button(page, /Completed.*Sample Ann/)).toBeVisible();
     expect((await first()).cashReceived).toBe(35);
   });
 
@@ -69,7 +63,7 @@ test("an instructor works through the day's lessons", async ({ town, phone }) =>
   await test.step('a learner who has not come after 15 minutes is a no-show', async () => {
     await tap(page, /Sample Cy/);
     for (const step of [/^En route/, 'Arrived']) await swipe(page, step);
-    await expect(page.getByRole('button', { name: 'No-show from 14:15' })).toBeDisabled();
+    await expect(button(page, 'No-show from 14:15')).toBeDisabled();
     await later(15 * MINUTE);
     await tap(page, 'Report a no-show');
     await tap(page, 'Cancel as a no-show');

@@ -1,39 +1,15 @@
 import { HOUR } from '@dlt/domain/time';
-import { choose, confirmedLesson, fillInLesson } from './support/booking';
+import { confirmedLesson } from './support/booking';
 import { expect, test } from './support/fixtures';
-import { openTab, swipe, tap } from './support/gestures';
+import { button, choose, sees, select, swipe, tap } from './support/gestures';
 
-test('a lesson goes from booking, through a move, to cash, a rating and the next booking', async ({
-  town,
-  phone,
-}) => {
-  const instructor = await phone(await town.instructor(), { path: 'diary', at: town.place(1, 0) });
-  const learner = await phone(await town.customer({ name: 'Sample Learner' }), {
-    at: town.place(0, 0),
-  });
-
-  await test.step('be booked, and accept', async () => {
-    await fillInLesson(learner, { start: '10:00' });
-    await tap(learner, 'Confirm');
-    await tap(instructor, 'Accept');
-  });
-
-  await test.step('be moved, and accept again', async () => {
-    await tap(learner, /10:00 Confirmed/);
-    await tap(learner, 'Reschedule');
-    await choose(learner, '90 min');
-    await choose(learner, /^10:30/);
-    await tap(learner, 'Continue');
-    await expect(learner.getByText(/must accept the new time/)).toBeVisible();
-    await tap(learner, 'Confirm');
-    await expect(learner.getByRole('button', { name: /10:30 Requested.*£60\.00/ })).toBeVisible();
-    await tap(instructor, 'Accept');
-    await expect(learner.getByRole('button', { name: /10:30 Confirmed/ })).toBeVisible();
-  });
+test('a lesson is held, paid short, rated and booked again', async ({ town, phone }) => {
+  const lesson = await confirmedLesson(town, { start: '2027-01-11T10:30:00Z', durationMin: 90 });
+  await town.advance(4.5 * HOUR);
+  const instructor = await phone(lesson.instructor, { path: 'dashboard', at: town.place(1, 0) });
+  const learner = await phone(lesson.learner, { path: 'bookings' });
 
   await test.step('hold the lesson', async () => {
-    await town.advance(4.5 * HOUR);
-    await openTab(instructor, 'Dashboard');
     await tap(instructor, /10:30.*Sample Learner/);
     await swipe(instructor, /^En route/);
     await tap(learner, /10:30 En route/);
@@ -41,18 +17,18 @@ test('a lesson goes from booking, through a move, to cash, a rating and the next
     for (const step of ['Arrived', 'Start lesson', 'Complete']) await swipe(instructor, step);
     await instructor.getByLabel('Cash received').fill('47,50');
     await tap(instructor, 'Complete lesson');
-    await expect(learner.getByText('£12.50 short').filter({ visible: true })).toBeVisible();
+    await sees(learner, '£12.50 short');
   });
 
   await test.step('rate it, and book again in three taps', async () => {
     await choose(learner, '5 stars');
     await tap(learner, 'Send rating');
     await expect(learner.getByRole('img', { name: '5 stars' })).toBeVisible();
-    await learner.goto(`${town.url}/app/bookings?when=past`);
-    for (const name of [/10:30 Completed/, 'Book again', 'Confirm']) await tap(learner, name);
-    await expect(
-      learner.getByRole('button', { name: /18 Jan, 10:30 Requested 90 min/ }),
-    ).toBeVisible();
+    await learner.goto(`${town.url}/app/bookings`);
+    await choose(learner, 'Past');
+    await tap(learner, 'Book again');
+    await tap(learner, 'Confirm');
+    await expect(button(learner, /18 Jan, 10:30 Requested 90 min/)).toBeVisible();
   });
 });
 
@@ -78,8 +54,7 @@ test('a learner narrows the list, and a pickup that cannot be reached in time ge
   const listed = page.getByRole('button', { name: /Certified/ });
 
   await expect(listed).toHaveText([/Sample Local/, /Sample Instructor/]);
-  await tap(page, 'Gearbox');
-  await choose(page, 'Manual');
+  await select(page, 'Gearbox', 'Manual');
   await expect(listed).toHaveText([/Sample Instructor/]);
   await tap(page, 'Price');
   await page.getByLabel('Most per hour').fill('£35');
@@ -94,8 +69,10 @@ test('a learner narrows the list, and a pickup that cannot be reached in time ge
   await tap(page, /^Pickup/);
   await tap(page, /^College/);
   await expect(page.getByText(/cannot fit in the drive/)).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  await expect(button(page, 'Confirm')).toBeDisabled();
   await choose(page, /10:15/);
+  await sees(page, 'Cash only');
+  await page.reload();
   await tap(page, 'Confirm');
 
   await tap(page, /10:15 Requested/);
@@ -104,7 +81,7 @@ test('a learner narrows the list, and a pickup that cannot be reached in time ge
   await tap(page, /^Different drop-off/);
   await tap(page, /^Flat/);
   await tap(page, 'Confirm');
-  await expect(page.getByRole('button', { name: /10:15 Requested.*→/ })).toBeVisible();
+  await expect(button(page, /10:15 Requested.*→/)).toBeVisible();
 
   await page.goto(`${town.url}/app/instructors`);
   await tap(page, /^Pickup/);

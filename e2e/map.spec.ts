@@ -1,8 +1,8 @@
 import { boundsAround } from '@dlt/domain/geo';
 import { expect, test } from './support/fixtures';
-import { tap } from './support/gestures';
+import { button, sees, tap } from './support/gestures';
 import { rideAfter } from './support/jobs';
-import { button, carSlant, dragMap, sees } from './support/riding';
+import { carSlant, dragMap } from './support/riding';
 
 test('the map follows the car until it is moved, and does without WebGL', async ({
   town,

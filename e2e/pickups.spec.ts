@@ -1,7 +1,7 @@
 import { straightKm } from '@dlt/domain/geo';
 import { expect, test } from './support/fixtures';
-import { tap } from './support/gestures';
-import { button, dragMap, searchFor, sees } from './support/riding';
+import { button, sees, tap, toggle } from './support/gestures';
+import { dragMap, searchFor } from './support/riding';
 
 test('saved pickups keep their gate and their note, and one is the default', async ({
   town,
@@ -32,7 +32,7 @@ test('saved pickups keep their gate and their note, and one is the default', asy
     await sees(page, /^Pin moved \d+ m. The address stays.$/);
     await tap(page, 'Use this spot');
     await page.getByRole('textbox', { name: /^Note/ }).fill('West gate');
-    await page.getByRole('switch', { name: 'My default pickup' }).click();
+    await toggle(page, 'My default pickup');
     await tap(page, 'Save');
     await expect(button(page, /^School Default Northcote High School.*West gate/)).toBeVisible();
 

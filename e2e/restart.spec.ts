@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startServer } from '../apps/server/test/processes';
 import { test as base, expect } from './support/fixtures';
+import { sees } from './support/gestures';
 import { rideAfter } from './support/jobs';
-import { sees } from './support/riding';
 import { Town } from './support/town';
 
 const test = base.extend({

@@ -1,8 +1,8 @@
 import { SECOND } from '@dlt/domain/time';
 import { expect, test } from './support/fixtures';
-import { tap } from './support/gestures';
+import { button, choose, sees, tap } from './support/gestures';
 import { rideAfter } from './support/jobs';
-import { button, searchFor, sees } from './support/riding';
+import { searchFor } from './support/riding';
 
 test('a custom ride keeps what was typed over a reload, and can be cancelled', async ({
   town,
@@ -14,8 +14,8 @@ test('a custom ride keeps what was typed over a reload, and can be cancelled', a
 
   await tap(page, 'Choose a destination');
   await searchFor(page, 'General Hospital');
-  await page.getByRole('radio', { name: 'Custom vehicle' }).click();
-  await page.getByRole('dialog').getByRole('radio', { name: 'Pet friendly' }).click();
+  await choose(page, 'Custom vehicle');
+  await choose(page.getByRole('dialog'), 'Pet friendly');
   await page.getByRole('textbox', { name: 'What do you need?' }).fill('One calm greyhound');
   await tap(page, 'Done');
   await tap(page, 'Add a note');
@@ -96,7 +96,7 @@ test('a ride comes through a lost signal, a driver who cancels and a locked code
   await test.step('the end shows the cash and takes a rating', async () => {
     await move(second, { status: 'completed', fareCash: 8.5, cashReceived: 8.5 });
     await sees(page, '£8.50 cash');
-    await page.getByRole('radio', { name: '4 stars' }).click();
+    await choose(page, '4 stars');
     await tap(page, /^Send/);
     await expect
       .poll(() => rider.api.getTrip({ params: ride }))

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { tap } from './support/gestures';
+import { button, choose, tap, toggle } from './support/gestures';
 
 test('settings are saved to the account, and signing out clears the device', async ({
   town,
@@ -14,10 +14,9 @@ test('settings are saved to the account, and signing out clears the device', asy
   await tap(page, 'Copy my user id');
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(person.id);
 
-  for (const name of ['Reminders', 'Family', 'Pickup code'])
-    await page.getByRole('switch', { name }).click();
+  for (const name of ['Reminders', 'Family', 'Pickup code']) await toggle(page, name);
   await tap(page, /Language/);
-  await page.getByRole('radio', { name: 'Español' }).click();
+  await choose(page, 'Español');
   await expect(page.getByRole('switch', { name: 'Recordatorios' })).not.toBeChecked();
   expect(await person.api.getPreferences()).toEqual({
     language: 'es',
@@ -28,7 +27,7 @@ test('settings are saved to the account, and signing out clears the device', asy
   await page.reload();
   await tap(page, 'Cerrar sesión');
   await tap(page.getByRole('dialog'), 'Cerrar sesión');
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect(button(page, 'Sign in')).toBeVisible();
   await expect(person.api.getMe()).rejects.toMatchObject({ status: 401 });
   await expect
     .poll(() => page.evaluate(() => JSON.stringify([localStorage, sessionStorage])))

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { tap } from './support/gestures';
+import { tap, toggle } from './support/gestures';
 import { rideAfter } from './support/jobs';
 
 test('a rider shares one trip with a paused relative, who follows the car until it ends', async ({
@@ -17,7 +17,7 @@ test('a rider shares one trip with a paused relative, who follows the car until 
 
   const owner = await phone(rider, { path: `tracking/${ride.id}` });
   await tap(owner, 'Share');
-  await owner.getByRole('switch', { name: 'Sample Parent' }).click();
+  await toggle(owner, 'Sample Parent');
   await expect(owner.getByText('For this trip only')).toBeVisible();
 
   await tap(viewer, /Sample Rider is sharing a ride with you/);

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { openTab, tap } from '../support/gestures';
+import { button, openTab, tap } from '../support/gestures';
 
 test('1. A new account enters a name and phone, and Home has no bookings', async ({
   town,
@@ -17,8 +17,8 @@ test('1. A new account enters a name and phone, and Home has no bookings', async
 
   await page.getByLabel('Phone number').fill('(07700) 900-123');
   await tap(page, 'Continue');
-  await expect(page.getByRole('button', { name: /^Book a lesson/ })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Get a ride/ })).toBeVisible();
+  await expect(button(page, /^Book a lesson/)).toBeVisible();
+  await expect(button(page, /^Get a ride/)).toBeVisible();
 
   await openTab(page, 'Bookings');
   await expect(page.getByText('No bookings coming up.')).toBeVisible();

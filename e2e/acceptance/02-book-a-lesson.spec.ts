@@ -1,6 +1,6 @@
 import { fillInLesson } from '../support/booking';
 import { expect, test } from '../support/fixtures';
-import { tap } from '../support/gestures';
+import { button, tap } from '../support/gestures';
 
 test('2. A 90 min lesson is requested at 1.5 times the hourly price, and the instructor is told', async ({
   town,
@@ -23,7 +23,5 @@ test('2. A 90 min lesson is requested at 1.5 times the hourly price, and the ins
     instructorPage.getByRole('alert').filter({ hasText: 'Sample Learner' }),
   ).toContainText('10:00');
   await expect(page.getByRole('heading', { name: 'My bookings' })).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: /12 Jan, 10:00 Requested 90 min lesson.*£60\.00 cash/ }),
-  ).toBeVisible();
+  await expect(button(page, /12 Jan, 10:00 Requested 90 min lesson.*£60\.00 cash/)).toBeVisible();
 });

@@ -1,6 +1,6 @@
-import { choose, fillInLesson } from '../support/booking';
+import { fillInLesson } from '../support/booking';
 import { expect, test } from '../support/fixtures';
-import { tap } from '../support/gestures';
+import { choose, tap } from '../support/gestures';
 
 const myBookings = (page) => page.getByRole('heading', { name: 'My bookings' });
 const justTaken = (page) => page.getByText('Slot just taken');

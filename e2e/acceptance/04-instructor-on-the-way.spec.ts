@@ -1,8 +1,8 @@
 import { HOUR, MINUTE } from '@dlt/domain/time';
 import { confirmedLesson } from '../support/booking';
 import { expect, test } from '../support/fixtures';
-import { swipe, tap } from '../support/gestures';
-import { carSlant, sees } from '../support/riding';
+import { sees, swipe, tap } from '../support/gestures';
+import { carSlant } from '../support/riding';
 
 test("4. Once the instructor is en route, the learner's map shows the car move within 10 seconds", async ({
   town,

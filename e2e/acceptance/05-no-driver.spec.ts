@@ -1,7 +1,7 @@
 import { SECOND } from '@dlt/domain/time';
 import { expect, test } from '../support/fixtures';
-import { tap } from '../support/gestures';
-import { button, searchFor, sees } from '../support/riding';
+import { button, choose, sees, tap } from '../support/gestures';
+import { searchFor } from '../support/riding';
 
 test('5. With no driver online, the search ends after 3 minutes and the rider is told', async ({
   town,
@@ -20,7 +20,7 @@ test('5. With no driver online, the search ends after 3 minutes and the rider is
     /^Van.*£/,
     /^Custom vehicle.*£/,
   ]);
-  await page.getByRole('radio', { name: 'Van' }).click();
+  await choose(page, 'Van');
   await button(page, 'Request Van').evaluate((request) => [request.click(), request.click()]);
   await sees(page, 'Finding you a driver');
 

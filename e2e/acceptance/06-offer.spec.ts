@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { openTab, tap } from '../support/gestures';
+import { button, choose, openTab, sees, tap } from '../support/gestures';
 
 test('6. A driver 2 km away gets a 20 s offer and accepts, and the rider sees the plate', async ({
   town,
@@ -7,7 +7,7 @@ test('6. A driver 2 km away gets a 20 s offer and accepts, and the rider sees th
 }) => {
   const driver = await town.driver();
   const drivers = await phone(driver, { at: town.place(2, 0) });
-  await drivers.getByRole('radio', { name: 'Online' }).click();
+  await choose(drivers, 'Online');
   await openTab(drivers, 'Jobs');
 
   const riders = await phone(await town.customer(), { at: town.place(0, 0) });
@@ -25,9 +25,7 @@ test('6. A driver 2 km away gets a 20 s offer and accepts, and the rider sees th
   ]);
   await tap(offer, 'Accept');
 
-  await expect(
-    riders.getByText('Accepted', { exact: true }).filter({ visible: true }),
-  ).toBeVisible();
+  await sees(riders, 'Accepted');
   await expect(riders.getByText(driver.vehicle.plate, { exact: true })).toBeVisible();
-  await expect(drivers.getByRole('button', { name: 'Set off' })).toBeVisible();
+  await expect(button(drivers, 'Set off')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { swipe } from '../support/gestures';
+import { button, swipe } from '../support/gestures';
 import { rideAfter } from '../support/jobs';
 
 test('7. The rider hears within 5 seconds that the driver has arrived', async ({ town, phone }) => {
@@ -12,5 +12,5 @@ test('7. The rider hears within 5 seconds that the driver has arrived', async ({
   await expect(
     riders.getByRole('alert').filter({ hasText: 'Your driver has arrived' }),
   ).toBeVisible({ timeout: 5000 });
-  await expect(drivers.getByRole('button', { name: 'No-show from 06:05' })).toBeDisabled();
+  await expect(button(drivers, 'No-show from 06:05')).toBeDisabled();
 });

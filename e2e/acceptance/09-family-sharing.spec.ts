@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { openTab, tap } from '../support/gestures';
+import { openTab, sees, tap } from '../support/gestures';
 
 test('9. A family member who accepts sees the live location, and then "Sharing paused"', async ({
   town,
@@ -33,7 +33,7 @@ test('9. A family member who accepts sees the live location, and then "Sharing p
 
   const sharing = owner.getByRole('switch', { name: 'Sample Parent' });
   await sharing.click();
-  await expect(viewer.getByText('Sharing paused').filter({ visible: true })).toBeVisible();
+  await sees(viewer, 'Sharing paused');
   await expect(viewer.getByText('Position of their phone')).toHaveCount(0);
 
   await sharing.click();

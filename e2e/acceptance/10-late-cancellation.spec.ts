@@ -1,7 +1,7 @@
 import { HOUR } from '@dlt/domain/time';
 import { confirmedLesson } from '../support/booking';
 import { expect, test } from '../support/fixtures';
-import { tap } from '../support/gestures';
+import { button, tap } from '../support/gestures';
 
 test('10. Cancelling a lesson that starts in an hour asks for a reason', async ({
   town,
@@ -12,7 +12,7 @@ test('10. Cancelling a lesson that starts in an hour asks for a reason', async (
   const page = await phone(learner, { path: 'bookings' });
 
   await tap(page, /10:00 Confirmed/);
-  await expect(page.getByRole('button', { name: 'Reschedule' })).toBeDisabled();
+  await expect(button(page, 'Reschedule')).toBeDisabled();
   await tap(page, 'Cancel lesson');
   const sheet = page.getByRole('dialog');
   await tap(sheet, /^Cancel/);

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import { tap } from '../support/gestures';
-import { button, searchFor, sees } from '../support/riding';
+import { button, choose, sees, tap } from '../support/gestures';
+import { searchFor } from '../support/riding';
 
 test('11. With location denied, a rider sets the pickup by hand and a driver stays Offline', async ({
   town,
@@ -18,7 +18,7 @@ test('11. With location denied, a rider sets the pickup by hand and a driver sta
 
   const driver = await town.driver();
   const drivers = await phone(driver);
-  await drivers.getByRole('radio', { name: 'Online' }).click();
+  await choose(drivers, 'Online');
   const explanation = drivers.getByRole('dialog', { name: 'You are still offline' });
   await expect(explanation).toContainText('You need it to go online');
   await tap(explanation, 'Close');

@@ -1,6 +1,5 @@
-import { tap } from './gestures';
-
-export const choose = (scope, name) => scope.getByRole('radio', { name }).click();
+import { expect } from './fixtures';
+import { choose, tap } from './gestures';
 
 /** From Home to the summary, one tap short of booking. */
 export async function fillInLesson(page, { duration = '60 min', start }) {
@@ -12,12 +11,29 @@ export async function fillInLesson(page, { duration = '60 min', start }) {
   await tap(page, 'Continue');
 }
 
-export async function confirmedLesson(town, { instructor, learner, ...details }) {
+export async function requestedLesson(town, { instructor, learner, ...details }) {
   instructor ??= await town.instructor();
   learner ??= await town.customer({ name: 'Sample Learner' });
   const { id } = await learner.api.bookLesson({
     body: { instructorId: instructor.id, durationMin: 60, pickup: town.place(0, 0), ...details },
   });
-  await instructor.api.changeStatus({ params: { id }, body: { status: 'confirmed' } });
-  return { instructor, learner, params: { id } };
+  const params = { id };
+  const moveTo = (status) => instructor.api.changeStatus({ params, body: { status } });
+  return { instructor, learner, params, moveTo };
+}
+
+export async function confirmedLesson(town, details) {
+  const lesson = await requestedLesson(town, details);
+  await lesson.moveTo('confirmed');
+  return lesson;
+}
+
+/** An instructor's open windows on a date, each as `09:00-17:00`. */
+export function expectOpen({ api }, date) {
+  return expect.poll(async () => {
+    const { items } = await api.listSlots({ query: { from: date, to: date } });
+    return items
+      .filter(({ booked }) => !booked)
+      .map(({ start, end }) => `${start.slice(11, 16)}-${end.slice(11, 16)}`);
+  });
 }

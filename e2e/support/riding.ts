@@ -1,10 +1,5 @@
 import { expect } from './fixtures';
-import { tap } from './gestures';
-
-export const button = (page, name) => page.getByRole('button', { name });
-
-export const sees = (page, text) =>
-  expect(page.getByText(text, { exact: true }).filter({ visible: true })).toBeVisible();
+import { button, tap } from './gestures';
 
 /** In the open place picker, types this and takes the result with that name. */
 export async function searchFor(page, typed, name = typed) {
