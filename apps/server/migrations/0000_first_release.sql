@@ -96,6 +96,7 @@ CREATE TABLE "invitation_tries" (
 	"link_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"wrong_tries" integer NOT NULL,
+	"dismissed_at" timestamp (3) with time zone,
 	CONSTRAINT "invitation_tries_link_id_user_id_pk" PRIMARY KEY("link_id","user_id")
 );
 --> statement-breakpoint

@@ -13,6 +13,10 @@ export function codeTriesLeft(wrong: { byThisAccount: number; inAll: number }): 
   return Math.max(0, Math.min(TRIES_PER_ACCOUNT - wrong.byThisAccount, TRIES_IN_ALL - wrong.inAll));
 }
 
+/** Nobody can accept it any more, even with the right code. */
+export const isLocked = ({ wrongTries }: { wrongTries: number }): boolean =>
+  wrongTries >= TRIES_IN_ALL;
+
 interface Sighting<Fix> {
   sharingSince: Date;
   phone: Fix | null;

@@ -12,6 +12,8 @@ export const family = {
     phone: 'Their phone number',
     submit: 'Get the code',
     pending: 'Invited',
+    locked: 'Locked',
+    lockedHelp: 'Too many wrong codes were entered. Invite this number again to get a new code.',
     copy: 'Copy the code',
     passOn:
       'We send no message, so give them this code yourself. They sign in with this number and enter it under Family by {{until}}.',
@@ -27,6 +29,11 @@ export const family = {
     action: 'Cancel invitation',
     title: 'Cancel this invitation?',
     message: 'The code for {{name}} will stop working.',
+  },
+  dismiss: {
+    action: 'Dismiss',
+    title: 'Dismiss this invitation?',
+    message: 'It will leave your list. Whoever sent it is not told.',
   },
   revoke: {
     action: 'Revoke',

@@ -14,6 +14,9 @@ export const family: typeof en.family = {
     phone: 'Su teléfono',
     submit: 'Obtener el código',
     pending: 'Pendiente',
+    locked: 'Bloqueada',
+    lockedHelp:
+      'Se han escrito demasiados códigos incorrectos. Vuelve a invitar a este número para obtener otro.',
     copy: 'Copiar el código',
     passOn:
       'No enviamos ningún mensaje, así que dale tú este código. Debe entrar con este número y escribirlo en Familia antes del {{until}}.',
@@ -29,6 +32,11 @@ export const family: typeof en.family = {
     action: 'Cancelar invitación',
     title: '¿Cancelar esta invitación?',
     message: 'El código para el {{name}} dejará de funcionar.',
+  },
+  dismiss: {
+    action: 'Descartar',
+    title: '¿Descartar esta invitación?',
+    message: 'Desaparecerá de tu lista. No avisaremos a quien la envió.',
   },
   revoke: {
     action: 'Quitar acceso',

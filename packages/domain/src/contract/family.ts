@@ -20,8 +20,10 @@ export const familyLink = z.object({
   sharing: z.boolean(),
   /** The trip for which a paused link is on. */
   sharedTripId: id.nullable(),
-  /** Sent to the owner alone, until the invitation is accepted. */
+  /** Sent to the owner alone, while the invitation can be accepted. */
   code: z.string().optional(),
+  /** The invitation has had all its wrong codes, so only a new one can be accepted. */
+  locked: z.boolean(),
   expiresAt: instant.nullable(),
 });
 export type FamilyLink = z.input<typeof familyLink>;
@@ -60,6 +62,13 @@ export const familyEndpoints = {
     params: byId,
     body: z.object({ code: requiredText(20) }),
     reply: familyLink,
+  },
+  dismissInvitation: {
+    method: 'POST',
+    path: '/family-links/:id/dismiss',
+    access: 'user',
+    summary: 'Hide an invitation from my own list. Its owner is not told.',
+    params: byId,
   },
   setSharing: {
     method: 'PATCH',

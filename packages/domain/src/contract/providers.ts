@@ -103,6 +103,7 @@ export type ProviderTerms = z.output<typeof providerTerms>;
 
 export const providerProfile = providerTerms.extend({
   ...credentials.shape,
+  vehicle: vehicle.extend({ id, providerId: id }),
   userId: id,
   kind: z.enum(PROVIDER_KINDS),
   status: z.enum(PROVIDER_STATUSES),

@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { useEndFamilyLinkMutation } from '@/store/family';
+import { useDismissInvitationMutation, useEndFamilyLinkMutation } from '@/store/family';
 
 interface EndLinkProps {
   linkId: string;
-  how: 'withdraw' | 'revoke' | 'leave';
-  /** Who is at the other end. */
+  how: 'withdraw' | 'dismiss' | 'revoke' | 'leave';
+  /** Who is at the other end, if that is known. */
   name: string | null;
 }
 
@@ -15,6 +15,8 @@ export function EndLink({ linkId, how, name }: EndLinkProps): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const [endLink] = useEndFamilyLinkMutation();
+  const [dismiss] = useDismissInvitationMutation();
+  const end = how === 'dismiss' ? dismiss : endLink;
   const action = t(`family.${how}.action`);
 
   return (
@@ -22,7 +24,7 @@ export function EndLink({ linkId, how, name }: EndLinkProps): ReactNode {
       <Button
         variant="quietDanger"
         label={action}
-        aria-label={`${action}: ${name}`}
+        aria-label={name ? `${action}: ${name}` : action}
         onPress={() => setOpen(true)}
       />
       <ConfirmSheet
@@ -32,7 +34,7 @@ export function EndLink({ linkId, how, name }: EndLinkProps): ReactNode {
         title={t(`family.${how}.title`)}
         message={t(`family.${how}.message`, { name })}
         confirmLabel={action}
-        onConfirm={() => endLink({ params: { id: linkId } }).unwrap()}
+        onConfirm={() => end({ params: { id: linkId } }).unwrap()}
       />
     </>
   );

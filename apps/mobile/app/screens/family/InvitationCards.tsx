@@ -18,23 +18,34 @@ import { EndLink } from './EndLink';
 export function SentInvitation({ link }: { link: FamilyLink }): ReactNode {
   const { t } = useTranslation();
   const { dayAndTime } = useFormats();
-  const { id, invitePhone, code = '', expiresAt } = link;
+  const { id, invitePhone, code = '', locked, expiresAt } = link;
 
   return (
     <Card>
       <Row wrap justify="space-between">
         <Text weight="medium">{invitePhone}</Text>
-        <Badge signal="warning" label={t('family.invite.pending')} />
+        <Badge
+          signal={locked ? 'danger' : 'warning'}
+          label={t(locked ? 'family.invite.locked' : 'family.invite.pending')}
+        />
       </Row>
-      <Row style={styles.codeBox}>
-        <Text grow selectable size="display" weight="bold" style={styles.code}>
-          {code}
+      {locked ? (
+        <Text size="small" tone="muted">
+          {t('family.invite.lockedHelp')}
         </Text>
-        <CopyButton text={code} label={t('family.invite.copy')} />
-      </Row>
-      <Text size="small" tone="muted">
-        {t('family.invite.passOn', { until: expiresAt && dayAndTime(expiresAt) })}
-      </Text>
+      ) : (
+        <>
+          <Row style={styles.codeBox}>
+            <Text grow selectable size="display" weight="bold" style={styles.code}>
+              {code}
+            </Text>
+            <CopyButton text={code} label={t('family.invite.copy')} />
+          </Row>
+          <Text size="small" tone="muted">
+            {t('family.invite.passOn', { until: expiresAt && dayAndTime(expiresAt) })}
+          </Text>
+        </>
+      )}
       <EndLink linkId={id} how="withdraw" name={invitePhone} />
     </Card>
   );
@@ -52,7 +63,15 @@ export function ReceivedInvitation({ link: { id, expiresAt } }: { link: FamilyLi
         title={t('family.accept.invited')}
         detail={t('family.accept.until', { until: expiresAt && dayAndTime(expiresAt) })}
       />
-      <Button variant="outlined" label={t('family.accept.action')} onPress={() => setOpen(true)} />
+      <Row wrap>
+        <Button
+          grow
+          variant="outlined"
+          label={t('family.accept.action')}
+          onPress={() => setOpen(true)}
+        />
+        <EndLink linkId={id} how="dismiss" name={null} />
+      </Row>
       <Sheet firm open={open} onClose={() => setOpen(false)} title={t('family.accept.action')}>
         <CodeForm linkId={id} onAccepted={() => setOpen(false)} />
       </Sheet>

@@ -21,11 +21,11 @@ export const familyLinks = pgTable(
     id: ownId(),
     ownerId: ofUser(),
     viewerId: uuid().references(() => users.id, { onDelete: 'cascade' }),
-    /** As the owner typed it. */
+    /** As the owner typed it, or masked once someone with that number deletes their account. */
     invitePhone: text().notNull(),
     status: text().$type<FamilyLink['status']>().notNull(),
 
-    /** The invited number in E.164, until someone accepts. */
+    /** A digest of the invited number, until someone accepts. */
     addressee: text(),
     code: text(),
     /** Counted here as well, since an account's own count goes when it is deleted. */
@@ -53,6 +53,7 @@ export const familyLinks = pgTable(
 
 export type LinkRow = typeof familyLinks.$inferSelect;
 
+/** What one account has done with an invitation to its number. */
 export const invitationTries = pgTable(
   'invitation_tries',
   {
@@ -61,6 +62,7 @@ export const invitationTries = pgTable(
       .references(() => familyLinks.id, { onDelete: 'cascade' }),
     userId: ofUser(),
     wrongTries: integer().notNull(),
+    dismissedAt: instant(),
   },
   (table) => [primaryKey({ columns: [table.linkId, table.userId] }), index().on(table.userId)],
 );

@@ -14,10 +14,12 @@ import {
   deleteLinksOf,
   deleteNoticesAbout,
   lockAccount,
+  lockLinksOf,
   lockTripsOf,
+  maskInvitationsTo,
   sealUser,
 } from './deletionQueries';
-import { comparablePhone } from './phone';
+import { maskedPhone, phoneDigest } from './phone';
 import { selectUser, type UserRow } from './queries';
 import { tripActive } from './refusals';
 
@@ -33,7 +35,11 @@ async function lockAllOf({ db }: Tx, id: string): Promise<Pick<TripRow, 'status'
 }
 
 async function eraseFromOthersRecords(tx: Tx, { id, phone }: UserRow): Promise<void> {
-  const linkIds = await deleteLinksOf(tx.db, id, comparablePhone(phone, tx.region.country));
+  const addressee = phoneDigest(phone, tx.region.country);
+  const linkIds = await lockLinksOf(tx.db, id, addressee);
+  // Anyone can claim a number, so invitations to it stay open.
+  await maskInvitationsTo(tx.db, addressee, maskedPhone(phone));
+  await deleteLinksOf(tx.db, id);
   for (const linkId of linkIds) wakeAfterCommit(tx, `family-link:${linkId}`);
   await sealUser(tx.db, id);
 
@@ -41,7 +47,7 @@ async function eraseFromOthersRecords(tx: Tx, { id, phone }: UserRow): Promise<v
   for (const inbox of await deleteNoticesAbout(tx.db, id)) wakeAfterCommit(tx, `inbox:${inbox}`);
   await cancelFutureLessons(tx, id, 'account_deleted');
   await anonymiseTrips(tx.db, id);
-  await blankReplaysQuoting(tx.db, [id, ...linkIds]);
+  await blankReplaysQuoting(tx.db, [id, ...linkIds, ...invitationIds]);
 }
 
 export function deleteAccount(ctx: Context, actor: Actor): Promise<void> {

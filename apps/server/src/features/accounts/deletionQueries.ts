@@ -68,19 +68,29 @@ export async function deleteNoticesAbout(db: Db, userId: string): Promise<string
   return [...inboxes];
 }
 
-/** Returns their ids. Invitations to the person's number go too. */
-export async function deleteLinksOf(db: Db, userId: string, addressee: string): Promise<string[]> {
+const linking = (userId: string) =>
+  or(eq(familyLinks.ownerId, userId), eq(familyLinks.viewerId, userId));
+
+/** The ids of the person's links, and of the invitations to their number. */
+export async function lockLinksOf(db: Db, userId: string, addressee: string): Promise<string[]> {
   const links = await db
-    .delete(familyLinks)
-    .where(
-      or(
-        eq(familyLinks.ownerId, userId),
-        eq(familyLinks.viewerId, userId),
-        eq(familyLinks.addressee, addressee),
-      ),
-    )
-    .returning({ id: familyLinks.id });
+    .select({ id: familyLinks.id })
+    .from(familyLinks)
+    .where(or(linking(userId), eq(familyLinks.addressee, addressee)))
+    .orderBy(familyLinks.id)
+    .for('update');
   return links.map((link) => link.id);
+}
+
+export async function deleteLinksOf(db: Db, userId: string): Promise<void> {
+  await db.delete(familyLinks).where(linking(userId));
+}
+
+export async function maskInvitationsTo(db: Db, addressee: string, mask: string): Promise<void> {
+  await db
+    .update(familyLinks)
+    .set({ invitePhone: mask })
+    .where(eq(familyLinks.addressee, addressee));
 }
 
 /** The keys stay taken, so that a late repeat of one of these requests still has no second effect. */

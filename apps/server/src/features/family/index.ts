@@ -7,7 +7,7 @@ import { poll } from '../../http/poll';
 import { route } from '../../http/route';
 import { purgeAfter } from '../../runtime/deadlines';
 import type { Feature } from '../feature';
-import { accept, invite } from './invitations';
+import { accept, dismiss, invite } from './invitations';
 import { endLink, linksOf, setSharing } from './links';
 import { ownerLocation } from './location';
 
@@ -18,6 +18,7 @@ export const familyFeature: Feature = {
     route(endpoints.acceptInvitation, ({ ctx, actor, params, body }) =>
       accept(ctx, actor, params.id, body.code),
     ),
+    route(endpoints.dismissInvitation, ({ ctx, actor, params }) => dismiss(ctx, actor, params.id)),
     route(endpoints.setSharing, ({ ctx, actor, params, body }) =>
       setSharing(ctx, actor, params.id, body),
     ),

@@ -12,7 +12,7 @@ import type { Actor } from '../../http/gate';
 import { found, notFound, Refusal } from '../../http/refusal';
 import { transaction, type Context, type Tx } from '../../runtime/context';
 import { newCode } from '../../runtime/secrets';
-import { comparablePhone, comparablePhoneOf } from '../accounts/phone';
+import { phoneDigest, phoneDigestOf } from '../accounts/phone';
 import { notify } from '../notifications/notify';
 import { revoke } from './links';
 import { invitationAccepted } from './notices';
@@ -20,6 +20,7 @@ import {
   countWrongTry,
   insertLink,
   lockLink,
+  markDismissed,
   selectNamedLink,
   selectOwnedLinks,
   selectWrongTries,
@@ -33,7 +34,7 @@ const MAX_LINKS = 20;
 
 /** Never looks the number up, so nothing can tell whether it is registered. */
 export function invite(ctx: Context, actor: Actor, invitePhone: string): Promise<LinkView> {
-  const addressee = comparablePhone(invitePhone, ctx.region.country);
+  const addressee = phoneDigest(invitePhone, ctx.region.country);
   return transaction(ctx, async (tx) => {
     await lockUser(tx.db, actor.id);
     const owned = await selectOwnedLinks(tx.db, actor.id, tx.clock.now());
@@ -56,9 +57,7 @@ export function invite(ctx: Context, actor: Actor, invitePhone: string): Promise
 async function isOpenTo(tx: Tx, actor: Actor, link: LinkRow): Promise<boolean> {
   const isOpen = link.status === 'invited' && link.endsAt !== null && link.endsAt > tx.clock.now();
   return (
-    isOpen &&
-    link.ownerId !== actor.id &&
-    link.addressee === (await comparablePhoneOf(tx, actor.id))
+    isOpen && link.ownerId !== actor.id && link.addressee === (await phoneDigestOf(tx, actor.id))
   );
 }
 
@@ -101,4 +100,12 @@ export async function accept(
   });
   if (outcome instanceof Refusal) throw outcome;
   return linkView(actor, outcome);
+}
+
+/** For this account alone: another may have the same number, and the owner must learn nothing. */
+export function dismiss(ctx: Context, actor: Actor, id: string): Promise<void> {
+  return transaction(ctx, async (tx) => {
+    if (!(await isOpenTo(tx, actor, found(await lockLink(tx.db, id))))) throw notFound();
+    await markDismissed(tx.db, { linkId: id, userId: actor.id }, tx.clock.now());
+  });
 }

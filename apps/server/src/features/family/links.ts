@@ -4,7 +4,7 @@ import type { TripRow } from '../../db/schema/trips';
 import type { Actor } from '../../http/gate';
 import { found, notFound } from '../../http/refusal';
 import { transaction, wakeAfterCommit, type Context, type Tx } from '../../runtime/context';
-import { comparablePhoneOf } from '../accounts/phone';
+import { phoneDigestOf } from '../accounts/phone';
 import { notify } from '../notifications/notify';
 import { lockTripOf } from '../trips/queries';
 import { tripShared } from './notices';
@@ -15,7 +15,7 @@ import { linkView, type LinkView } from './view';
 type Sharing = Pick<LinkRow, 'sharing' | 'sharedTripId'>;
 
 export async function linksOf(ctx: Context, actor: Actor): Promise<LinkView[]> {
-  const addressee = await comparablePhoneOf(ctx, actor.id);
+  const addressee = await phoneDigestOf(ctx, actor.id);
   const links = await selectLinksOf(ctx.db, { userId: actor.id, addressee }, ctx.clock.now());
   return links.map((link) => linkView(actor, link));
 }

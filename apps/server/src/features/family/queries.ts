@@ -1,4 +1,15 @@
-import { and, desc, eq, getTableColumns, gt, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  isNotNull,
+  notInArray,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../../db/database';
 import { onlyRow } from '../../db/rows';
@@ -9,6 +20,8 @@ export type NamedLink = LinkRow & { ownerName: string; viewerName: string | null
 
 /** Anyone can invite any number, so the list needs a limit of its own. */
 const MAX_LISTED = 200;
+
+const PER_INVITEE = [invitationTries.linkId, invitationTries.userId];
 
 const owners = alias(users, 'owners');
 const viewers = alias(users, 'viewers');
@@ -39,11 +52,16 @@ export function selectLinksOf(
   now: Date,
 ): Promise<NamedLink[]> {
   const owned = eq(familyLinks.ownerId, userId);
+  const dismissed = db
+    .select({ id: invitationTries.linkId })
+    .from(invitationTries)
+    .where(and(eq(invitationTries.userId, userId), isNotNull(invitationTries.dismissedAt)));
+  const received = and(eq(familyLinks.addressee, addressee), notInArray(familyLinks.id, dismissed));
   return selectNamed(
     db,
     or(
       and(isAccepted, or(owned, eq(familyLinks.viewerId, userId))),
-      and(isOpenAt(now), or(owned, eq(familyLinks.addressee, addressee))),
+      and(isOpenAt(now), or(owned, received)),
     ),
   );
 }
@@ -96,7 +114,18 @@ export async function countWrongTry(db: Db, link: LinkRow, userId: string): Prom
     .insert(invitationTries)
     .values({ linkId: link.id, userId, wrongTries: 1 })
     .onConflictDoUpdate({
-      target: [invitationTries.linkId, invitationTries.userId],
+      target: PER_INVITEE,
       set: { wrongTries: sql`${invitationTries.wrongTries} + 1` },
     });
+}
+
+export async function markDismissed(
+  db: Db,
+  invitee: { linkId: string; userId: string },
+  dismissedAt: Date,
+): Promise<void> {
+  await db
+    .insert(invitationTries)
+    .values({ ...invitee, wrongTries: 0, dismissedAt })
+    .onConflictDoUpdate({ target: PER_INVITEE, set: { dismissedAt } });
 }

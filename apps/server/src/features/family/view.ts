@@ -1,4 +1,5 @@
 import type { familyLink } from '@dlt/domain/contract/family';
+import { isLocked } from '@dlt/domain/family';
 import type { z } from 'zod';
 import type { Actor } from '../../http/gate';
 import type { NamedLink } from './queries';
@@ -8,6 +9,7 @@ export type LinkView = z.output<typeof familyLink>;
 export function linkView(actor: Actor, link: NamedLink): LinkView {
   const isOwner = link.ownerId === actor.id;
   const namesOwner = isOwner || link.status === 'accepted';
+  const locked = isLocked(link);
   return {
     id: link.id,
     side: isOwner ? 'owner' : 'viewer',
@@ -19,7 +21,8 @@ export function linkView(actor: Actor, link: NamedLink): LinkView {
     status: link.status,
     sharing: link.sharing,
     sharedTripId: isOwner || link.sharing ? link.sharedTripId : null,
-    code: (isOwner && link.code) || undefined,
+    code: (isOwner && !locked && link.code) || undefined,
+    locked,
     expiresAt: link.endsAt,
   };
 }

@@ -12,15 +12,15 @@ import {
 } from '../../db/schema/providers';
 
 export interface ProviderRecord extends ProviderRow, Credentials {
+  vehicle: typeof vehicles.$inferSelect;
   application: ApplicationRow | null;
 }
 
 export async function selectProvider(db: Db, userId: string): Promise<ProviderRecord | undefined> {
-  const { make, model, colour, plate, carClass, customType, seats } = vehicles;
   const [provider] = await db
     .select({
       ...getTableColumns(providers),
-      vehicle: { make, model, colour, plate, carClass, customType, seats },
+      vehicle: vehicles,
       photos: {
         portrait: providers.portraitId,
         licence: providers.licencePhotoId,
