@@ -25,6 +25,7 @@ import { Tabs, tabPaths } from './tabs';
 import { InboxWatcher } from './watchers/InboxWatcher';
 import { LocationSharing } from './watchers/LocationSharing';
 import { OfferWatcher } from './watchers/OfferWatcher';
+import { TripKeeper } from './watchers/TripKeeper';
 
 /** What keeps running whichever screen is in front. */
 function Surroundings({ children }: PropsWithChildren): ReactElement {
@@ -35,6 +36,7 @@ function Surroundings({ children }: PropsWithChildren): ReactElement {
       <InboxWatcher />
       <LocationSharing />
       <OfferWatcher />
+      <TripKeeper />
     </BottomSheetModalProvider>
   );
 }

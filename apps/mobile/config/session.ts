@@ -1,3 +1,4 @@
+import { accountStorage } from '@/device/accountStorage';
 import { sessionVault } from '@/device/sessionVault';
 import { observable } from '@/utils/observable';
 
@@ -32,9 +33,16 @@ export function whenSessionEnds(cleanUp: CleanUp): () => void {
   return () => cleanUps.delete(cleanUp);
 }
 
+async function eraseStored({ accountId }: Session): Promise<void> {
+  for (const key of await accountStorage.getAllKeys())
+    if (key.includes(accountId)) await accountStorage.removeItem(key);
+}
+
 /** Returns to Sign-in, and leaves nothing of the account on this device. */
 export async function endSession(): Promise<void> {
+  const ended = session.get();
   const erasing = [sessionVault.clear, ...cleanUps].map(async (cleanUp) => cleanUp());
   session.set(null);
   await Promise.allSettled(erasing);
+  if (ended) await eraseStored(ended);
 }

@@ -20,7 +20,6 @@ export function AccountStore({
       whenSessionEnds(async () => {
         persistor.pause();
         await persistor.flush();
-        await persistor.purge();
       }),
     [persistor],
   );

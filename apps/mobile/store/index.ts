@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   combineSlices,
   configureStore,
@@ -8,6 +7,7 @@ import {
 } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { FLUSH, PERSIST, persistReducer, PURGE } from 'redux-persist';
+import { accountStorage } from '@/device/accountStorage';
 import { accountSlice } from './account';
 import { api } from './api';
 import { rememberedSlice } from './remembered';
@@ -20,7 +20,7 @@ export function createStore(accountId: string): Store {
   const whitelist = [accountSlice.name, rememberedSlice.name];
   return configureStore({
     reducer: persistReducer(
-      { key: accountId, storage: AsyncStorage, whitelist, timeout: 0 },
+      { key: accountId, storage: accountStorage, whitelist, timeout: 0 },
       reducer,
     ),
     middleware: (defaults) =>

@@ -137,7 +137,8 @@ test('permission is asked for once, and without it news waits as a banner', asyn
   expect(banners()).toEqual(['Arrived']);
 });
 
-test('signing out leaves nothing shown, scheduled, stored or running', async () => {
+test('signing out leaves nothing shown, scheduled, stored or running, even with no screen open', async () => {
+  await AsyncStorage.setItem('persist:me', '{}');
   await phone.moveTo('background');
   await phone.runTask('check-inbox');
   await server.change({ ...lessonIn(5), ...inbox(notice('Lesson confirmed')) });
@@ -147,6 +148,6 @@ test('signing out leaves nothing shown, scheduled, stored or running', async () 
   await endSession();
 
   expect([shown(), scheduledIn(HOUR)]).toEqual([[], []]);
-  expect(await AsyncStorage.getAllKeys()).not.toContain('received:me');
+  expect(await AsyncStorage.getAllKeys()).toEqual(['sessionWritten']);
   expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalledWith('check-inbox');
 });

@@ -2,7 +2,7 @@
 export function withoutSwiping(confirm?: () => unknown): object {
   return {
     screenReaderEnabled: false,
-    disabled: !confirm,
+    'aria-disabled': !confirm,
     onPress: (event: UIEvent) => event.detail === 0 && confirm?.(),
   };
 }

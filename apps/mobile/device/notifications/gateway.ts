@@ -1,9 +1,9 @@
 import type { Reply } from '@dlt/domain/contract';
 import type { Notification } from '@dlt/domain/contract/notifications';
 import type { NotificationReceiver } from '@dlt/domain/notificationGateway';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { session, whenSessionEnds } from '@/config/session';
 import { observable } from '@/utils/observable';
+import { accountStorage } from '../accountStorage';
 import { isInForeground } from '../foreground';
 import { tray } from './tray';
 
@@ -19,7 +19,8 @@ const storageKey = (userId: string): string => `received:${userId}`;
 let received: Promise<{ ids: string[] | null }> | undefined;
 
 function receivedBy(userId: string): NonNullable<typeof received> {
-  received ??= AsyncStorage.getItem(storageKey(userId))
+  received ??= accountStorage
+    .getItem(storageKey(userId))
     .then((stored) => ({ ids: JSON.parse(stored ?? 'null') as string[] | null }))
     .catch(() => ({ ids: null }));
   return received;
@@ -54,7 +55,7 @@ export async function receiveInbox({ items, unread }: Reply<'listNotifications'>
   const news = earlier ? fresh : [];
   await Promise.all([
     ...news.map(passOn),
-    AsyncStorage.setItem(storageKey(reader.accountId), JSON.stringify(known.ids)),
+    accountStorage.setItem(storageKey(reader.accountId), JSON.stringify(known.ids)),
   ]);
 }
 
@@ -66,8 +67,7 @@ async function passOn(notification: Notification): Promise<void> {
 }
 
 whenSessionEnds(() => {
-  const userId = session.get()?.accountId;
   received = undefined;
   unreadCount.set(0);
-  return Promise.all([tray.clear(), userId && AsyncStorage.removeItem(storageKey(userId))]);
+  return tray.clear();
 });

@@ -63,15 +63,13 @@ export function ReceivedInvitation({ link: { id, expiresAt } }: { link: FamilyLi
         title={t('family.accept.invited')}
         detail={t('family.accept.until', { until: expiresAt && dayAndTime(expiresAt) })}
       />
-      <Row wrap>
-        <Button
-          grow
-          variant="outlined"
-          label={t('family.accept.action')}
-          onPress={() => setOpen(true)}
-        />
-        <EndLink linkId={id} how="dismiss" name={null} />
-      </Row>
+      <Button
+        grow
+        variant="outlined"
+        label={t('family.accept.action')}
+        onPress={() => setOpen(true)}
+      />
+      <EndLink linkId={id} how="dismiss" name={null} />
       <Sheet firm open={open} onClose={() => setOpen(false)} title={t('family.accept.action')}>
         <CodeForm linkId={id} onAccepted={() => setOpen(false)} />
       </Sheet>

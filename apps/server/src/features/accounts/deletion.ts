@@ -47,7 +47,7 @@ async function eraseFromOthersRecords(tx: Tx, { id, phone }: UserRow): Promise<v
   for (const inbox of await deleteNoticesAbout(tx.db, id)) wakeAfterCommit(tx, `inbox:${inbox}`);
   await cancelFutureLessons(tx, id, 'account_deleted');
   await anonymiseTrips(tx.db, id);
-  await blankReplaysQuoting(tx.db, [id, ...linkIds, ...invitationIds]);
+  await blankReplaysQuoting(tx.db, [id, ...linkIds]);
 }
 
 export function deleteAccount(ctx: Context, actor: Actor): Promise<void> {
