@@ -17,6 +17,11 @@ const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 const sin = (degrees: number): number => Math.sin(degrees * RADIANS_PER_DEGREE);
 const cos = (degrees: number): number => Math.cos(degrees * RADIANS_PER_DEGREE);
 
+/** For coordinates that a request may leave out. */
+export function givenPoint(lat?: number, lon?: number): Point | null {
+  return lat === undefined || lon === undefined ? null : { lat, lon };
+}
+
 export function straightKm(from: Point, to: Point): number {
   const haversine =
     sin((to.lat - from.lat) / 2) ** 2 +

@@ -35,32 +35,36 @@ export function covers(area: ServiceArea | null, point: Point): boolean {
   return !area || straightKm(blurred(area), blurred(point)) <= area.radiusKm;
 }
 
-/** The drive that leads to a commitment. Null where either end has no known place. */
+/** The drive that leads to a commitment. Its figures are null for one that has no place. */
 export interface Approach {
   travelMin: number | null;
   leaveBy: Date | null;
+  /** It sets out from where the day begins, which is only a guess. */
+  isFirstDrive: boolean;
 }
 
 /** A day's commitments in order, each with the drive from the last known place, at first `base`. */
 export function planRun<Stop extends Commitment>(
   stops: readonly Stop[],
-  base: Point | null,
+  base: Point,
   roads: Roads,
 ): (Stop & Approach)[] {
   let position = base;
   return [...stops]
     .sort((a, b) => a.start - b.start)
     .map((stop) => {
-      const travelMin = position && stop.from && travelMinutes(position, stop.from, roads);
+      const travelMin = stop.from && travelMinutes(position, stop.from, roads);
+      const isFirstDrive = position === base;
       position = stop.to ?? position;
       const leaveBy = travelMin === null ? null : new Date(stop.start - travelMin * MINUTE);
-      return { ...stop, travelMin, leaveBy };
+      return { ...stop, travelMin, leaveBy, isFirstDrive };
     });
 }
 
 const REMINDER_LEAD = 10 * MINUTE;
-const UNKNOWN_DRIVE_MIN = 20;
+const LEAST_FIRST_DRIVE_MIN = 20;
 
-export function leaveReminderTime({ start, travelMin }: Span & Approach): Date {
-  return new Date(start - (travelMin ?? UNKNOWN_DRIVE_MIN) * MINUTE - REMINDER_LEAD);
+export function leaveReminderTime({ start, travelMin, isFirstDrive }: Span & Approach): Date {
+  const allowedMin = Math.max(travelMin ?? 0, isFirstDrive ? LEAST_FIRST_DRIVE_MIN : 0);
+  return new Date(start - allowedMin * MINUTE - REMINDER_LEAD);
 }

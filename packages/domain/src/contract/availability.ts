@@ -10,6 +10,7 @@ import {
   localDate,
   paging,
   place,
+  queryPoint,
   requiredText,
   typedText,
 } from './values';
@@ -187,8 +188,9 @@ export const availabilityEndpoints = {
     method: 'GET',
     path: '/me/run',
     access: 'instructor',
-    summary: "A day's lessons and entries in order; today's by default",
-    query: z.object({ date: localDate.optional() }),
+    summary:
+      "A day's lessons and entries in order; today's by default. A position times the first drive.",
+    query: queryPoint.partial().extend({ date: localDate.optional() }),
     reply: listOf(runStop),
   },
 } as const satisfies Endpoints;

@@ -1,6 +1,7 @@
 import type { RunStop } from '@dlt/domain/contract/availability';
 import type { Lesson } from '@dlt/domain/contract/trips';
 import { useNavigation } from '@react-navigation/native';
+import { blurred } from '@dlt/domain/travel';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -26,7 +27,10 @@ export function TodaysRun({ upcoming }: { upcoming: Lesson[] }): ReactNode {
   const formats = useFormats();
   const { navigate } = useNavigation();
   const date = useToday();
-  const run = useGetRunQuery({ query: { date } });
+  const { position } = useMyPosition();
+  const query = useGetRunQuery({ query: { date, ...(position && blurred(position)) } });
+  // The list stays in view while a new position retimes its first drive.
+  const run = { ...query, currentData: query.data };
   const openDiary = (): void => navigate('Tabs', { screen: 'Diary' });
   const deadlines = upcoming.flatMap(({ expiresAt }) => expiresAt ?? []).sort();
 

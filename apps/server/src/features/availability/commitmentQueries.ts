@@ -4,7 +4,7 @@ import type { Point } from '@dlt/domain/geo';
 import type { Span } from '@dlt/domain/spans';
 import { UNFINISHED } from '@dlt/domain/statuses';
 import { MINUTE } from '@dlt/domain/time';
-import { and, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, max, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { onlyRow } from '../../db/rows';
 import { leaveReminders, privateEntries, type EntryRow } from '../../db/schema/availability';
@@ -53,8 +53,15 @@ export async function selectRequests(db: Db, instructorId: string, now: Date): P
     .limit(MAX_LISTED_REQUESTS);
 }
 
-/** Where an instructor's day begins, as far as we know: the centre of their service area. */
-export async function selectBase(db: Db, instructorId: string): Promise<Point | null> {
+export async function selectLastConfirmedStart(db: Db, instructorId: string): Promise<Date | null> {
+  const [last] = await db
+    .select({ start: max(trips.startsAt) })
+    .from(trips)
+    .where(and(eq(trips.providerId, instructorId), isOneOf(trips.status, ['confirmed'])));
+  return last?.start ?? null;
+}
+
+export async function selectServiceArea(db: Db, instructorId: string): Promise<Point | null> {
   const [provider] = await db
     .select({ serviceArea: providers.serviceArea })
     .from(providers)

@@ -1,5 +1,6 @@
 import { mondayOf, sundayOf } from '@dlt/domain/calendar';
 import type { availabilityEndpoints } from '@dlt/domain/contract/availability';
+import { givenPoint } from '@dlt/domain/geo';
 import { wholeDays } from '@dlt/domain/openTime';
 import { datesOf } from '@dlt/domain/spans';
 import type { z } from 'zod';
@@ -27,9 +28,9 @@ async function stopViews(ctx: Context, actor: Actor, stops: PlannedStop[]): Prom
 export async function runOf(
   ctx: Context,
   actor: Actor,
-  date = todayIn(ctx),
+  { date = todayIn(ctx), lat, lon }: z.output<typeof availabilityEndpoints.getRun.query>,
 ): Promise<Week['stops']> {
-  return stopViews(ctx, actor, await planDays(ctx, actor.id, date));
+  return stopViews(ctx, actor, await planDays(ctx, actor.id, date, date, givenPoint(lat, lon)));
 }
 
 export async function weekOf(ctx: Context, actor: Actor, date = todayIn(ctx)): Promise<Week> {

@@ -46,8 +46,6 @@ export const availabilityFeature: Feature = {
     ),
 
     route(endpoints.getDiary, ({ ctx, actor, query }) => weekOf(ctx, actor, query.date)),
-    route(endpoints.getRun, ({ ctx, actor, query }) =>
-      runOf(ctx, actor, query.date).then(wholeList),
-    ),
+    route(endpoints.getRun, ({ ctx, actor, query }) => runOf(ctx, actor, query).then(wholeList)),
   ],
 };

@@ -22,6 +22,18 @@ test('the run gives each stop the drive from the last known place', async ({ tow
   ]);
 });
 
+test('the first drive is timed from the phone, or else from the middle of town', async ({
+  town,
+}) => {
+  const instructor = await openInstructor(town);
+  await book(town, instructor, '09:00', { pickup: town.place(3.3, 0) });
+  const runFrom = async ({ lat, lon }) =>
+    (await instructor.api.getRun({ query: { date: TUESDAY, lat, lon } })).items;
+
+  expect(await runFrom({})).toMatchObject([{ leaveBy: at('08:50') }]);
+  expect(await runFrom(town.place(-3.3, 0))).toMatchObject([{ leaveBy: at('08:41') }]);
+});
+
 test("one request gives the week, and other weeks' requests too", async ({ town }) => {
   const instructor = await openInstructor(town);
   await instructor.api.addSlot({ body: during('09:00', '10:00', '2027-02-02') });
@@ -50,9 +62,27 @@ test('the reminder to leave follows the lesson before, and comes once', async ({
   await town.advanceTo(at('13:00'));
 
   expect(await remindersOf(instructor)).toMatchObject([
-    { tripId: first.id, sentAt: at('09:30'), title: 'Time to set off' },
+    { tripId: first.id, sentAt: at('09:30'), title: 'Leave by 09:50' },
     { tripId: second.id, sentAt: at('12:31'), title: 'Leave by 12:41' },
   ]);
+});
+
+test("a new service area retimes the reminder of every day's first lesson", async ({ town }) => {
+  const instructor = await openInstructor(town);
+  const days = [TUESDAY, '2027-01-14'];
+  await instructor.api.addSlot({ body: during('09:00', '10:00', days[1]) });
+  for (const day of days) {
+    const details = { start: at('09:00', day), pickup: town.place(3.3, 0) };
+    await setStatus(instructor, await book(town, instructor, '09:00', details), 'confirmed');
+  }
+
+  const serviceArea = { ...town.place(-11.1, 0), radiusKm: 20 };
+  await instructor.api.changeTerms({ body: { serviceArea } });
+  await town.advanceTo(at('09:00', days[1]));
+
+  expect(await remindersOf(instructor)).toMatchObject(
+    days.map((day) => ({ sentAt: at('08:10', day), title: 'Leave by 08:20' })),
+  );
 });
 
 test('nobody is reminded of a lesson that is cancelled or already under way', async ({ town }) => {

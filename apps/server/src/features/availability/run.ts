@@ -1,10 +1,11 @@
 import { dateAt, type LocalDate } from '@dlt/domain/calendar';
 import type { Place } from '@dlt/domain/contract/values';
+import type { Point } from '@dlt/domain/geo';
 import { wholeDays } from '@dlt/domain/openTime';
 import { planRun, routeOf, type Approach, type Commitment } from '@dlt/domain/travel';
 import type { TripRow } from '../../db/schema/trips';
 import type { Context } from '../../runtime/context';
-import { selectBase, selectEntries, selectLessons } from './commitmentQueries';
+import { selectEntries, selectLessons, selectServiceArea } from './commitmentQueries';
 import { spanOfRow } from './rowSpans';
 
 interface Stop extends Commitment {
@@ -17,17 +18,21 @@ interface Stop extends Commitment {
 
 export type PlannedStop = Stop & Approach;
 
-/** The lessons and private entries of these dates in order, each with the drive that leads to it. */
+/**
+ * The lessons and private entries of these dates in order, each with the drive that leads to it.
+ * A day begins at `here`, or else in the middle of the area that the instructor serves.
+ */
 export async function planDays(
   { db, region, settings }: Context,
   instructorId: string,
   from: LocalDate,
   to = from,
+  here: Point | null = null,
 ): Promise<PlannedStop[]> {
   const days = wholeDays(from, to, region.timeZone);
   const lessons = await selectLessons(db, instructorId, days);
   const entries = await selectEntries(db, instructorId, days);
-  const base = await selectBase(db, instructorId);
+  const base = here ?? (await selectServiceArea(db, instructorId)) ?? region.centre;
 
   const timeOf = (row: Pick<TripRow, 'id' | 'startsAt' | 'endsAt'>) => ({
     ...spanOfRow(row),

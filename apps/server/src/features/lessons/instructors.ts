@@ -1,6 +1,7 @@
 import { dateAt } from '@dlt/domain/calendar';
 import type { instructorEndpoints } from '@dlt/domain/contract/instructors';
 import { LESSON_DURATIONS } from '@dlt/domain/contract/lessons';
+import { givenPoint } from '@dlt/domain/geo';
 import { wholeDays } from '@dlt/domain/openTime';
 import { routeOf } from '@dlt/domain/travel';
 import type { z } from 'zod';
@@ -20,7 +21,6 @@ import {
 } from './instructorQueries';
 import { huntNextStarts, type Hunt } from './nextStarts';
 import { listedInstructor, serves } from './readDiary';
-import { pointOf } from './starts';
 
 type Endpoints = typeof instructorEndpoints;
 type Search = z.output<Endpoints['listInstructors']['query']>;
@@ -48,7 +48,7 @@ async function firstMatches(
   count: number,
 ): Promise<Hunt[]> {
   const now = ctx.clock.now();
-  const wish = { ...routeOf(pointOf(lat, lon)), durationMin: SHORTEST_LESSON_MIN };
+  const wish = { ...routeOf(givenPoint(lat, lon)), durationMin: SHORTEST_LESSON_MIN };
   const day = date ? wholeDays(date, date, ctx.region.timeZone) : undefined;
   const candidates = await selectCandidates(ctx.db, filter, {
     today: todayIn(ctx),

@@ -1,6 +1,6 @@
 import { daysBetween } from '@dlt/domain/calendar';
 import type { instructorEndpoints } from '@dlt/domain/contract/instructors';
-import type { Point } from '@dlt/domain/geo';
+import { givenPoint } from '@dlt/domain/geo';
 import { priceList } from '@dlt/domain/lessonPrices';
 import { wholeDays } from '@dlt/domain/openTime';
 import { overlaps } from '@dlt/domain/spans';
@@ -19,10 +19,6 @@ type Endpoint = typeof instructorEndpoints.listStarts;
 
 const MAX_LISTED_DAYS = 120;
 
-export function pointOf(lat?: number, lon?: number): Point | null {
-  return lat === undefined || lon === undefined ? null : { lat, lon };
-}
-
 export async function listStarts(
   ctx: Context,
   actor: Actor,
@@ -34,7 +30,10 @@ export async function listStarts(
   if (to < from || daysBetween(from, to) >= MAX_LISTED_DAYS) throw badDates(MAX_LISTED_DAYS);
 
   const instructor = await listedInstructor(ctx, instructorId);
-  const route = routeOf(pointOf(query.lat, query.lon), pointOf(query.dropOffLat, query.dropOffLon));
+  const route = routeOf(
+    givenPoint(query.lat, query.lon),
+    givenPoint(query.dropOffLat, query.dropOffLon),
+  );
   if (!serves(ctx, instructor, route.from) || !serves(ctx, instructor, route.to)) {
     return { ...wholeList([]), covered: false };
   }

@@ -7,6 +7,7 @@ import { found, wrongRole } from '../../http/refusal';
 import type { Region } from '../../region/region';
 import { transaction, type Context } from '../../runtime/context';
 import { todayIn } from '../../runtime/today';
+import { serviceAreaChanged } from '../availability/leaveReminders';
 import { presenceChanged } from '../rides/presence';
 import { ratingAvgOf } from './card';
 import { lockProvider, selectProvider, updateProvider, type ProviderRecord } from './queries';
@@ -55,6 +56,7 @@ export function changeTerms(
     await updateProvider(tx.db, actor.id, terms);
     if (online !== undefined && online !== provider.online)
       await presenceChanged(tx, actor.id, online);
+    if (terms.serviceArea !== undefined) await serviceAreaChanged(tx, actor.id);
     return myProfile(tx, actor);
   });
 }
