@@ -19,8 +19,8 @@ export function CompletionSheet({
   const showDashboard = useShowDashboard();
 
   async function complete(cash: CashRecord): Promise<void> {
-    await move({ status: 'completed', ...cash });
-    announce({ message: t('job.cash.recorded', { amount: money(cash.cashReceived) }) });
+    const { cashReceived } = await move({ status: 'completed', ...cash });
+    announce({ message: t('job.cash.recorded', { amount: money(cashReceived ?? 0) }) });
     showDashboard();
   }
 

@@ -137,3 +137,30 @@ test('a lesson that nobody started is recorded afterwards, never ahead', async (
   await town.advanceTo(plus(start, 20 * HOUR));
   expect(await record()).toMatchObject({ status: 'completed', priceCash: 40, cashReceived: 35 });
 });
+
+test('a driver who types "No show" reports one, and a rider who does only cancels', async ({
+  town,
+}) => {
+  const [first, second] = [await rideAt(town, 'arrived'), await rideAt(town, 'arrived')];
+  await town.advance(5 * MINUTE);
+  const typed = { reason: 'No show' };
+
+  expect([
+    await move(first.driver, first.ride, 'cancelled', typed),
+    await move(second.rider, second.ride, 'cancelled', typed),
+  ]).toMatchObject([
+    { status: 'cancelled', endCause: 'no_show' },
+    { status: 'cancelled', endCause: null, cancelReason: 'No show' },
+  ]);
+});
+
+test('completing a ride that has just closed itself still records its cash', async ({ town }) => {
+  const { driver, ride } = await rideAt(town, 'on_trip');
+  await town.advance(4 * HOUR);
+  const cash = { fareCash: 9, cashReceived: 8.5 };
+
+  expect(await move(driver, ride, 'completed', cash)).toMatchObject({
+    endCause: 'overdue',
+    ...cash,
+  });
+});

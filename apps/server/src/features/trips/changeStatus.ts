@@ -9,6 +9,7 @@ import type { Actor } from '../../http/gate';
 import { found, Refusal, wrongRole } from '../../http/refusal';
 import { formatsOf } from '../../region/formats';
 import { transaction, wakeAfterCommit, type Context } from '../../runtime/context';
+import { recordCash } from '../cash/service';
 import { finalFare } from './finalFare';
 import { moveTrip, type TripChange } from './moveTrip';
 import { tryPickupCode } from './pickupCode';
@@ -30,6 +31,9 @@ const SEARCH_AGAIN: TripChange = {
   pickupConfirmed: false,
 };
 
+/** Taken as any other reason, it would send a second driver to a rider who is not there. */
+const TYPED_NO_SHOW = /^no[ -]?show\.?$/i;
+
 function completion({ region, clock }: Context, trip: TripRow, asked: StatusChange): TripChange {
   const cashReceived =
     asked.cashReceived === undefined ? null : roundMoney(asked.cashReceived, region.currency);
@@ -46,7 +50,7 @@ function cancellation(ctx: Context, trip: TripRow, side: Side, reason?: string):
   const now = ctx.clock.now();
   const cancelled = { status: 'cancelled', cancelledBy: trip[`${side}Id`] } as const;
 
-  if (reason === NO_SHOW) {
+  if (reason === NO_SHOW || (side === 'provider' && TYPED_NO_SHOW.test(reason ?? ''))) {
     if (side !== 'provider' || trip.status !== 'arrived' || !trip.arrivedAt)
       throw noShowWithoutWaiting();
     const from = noShowFrom(trip.kind, trip.startsAt, trip.arrivedAt);
@@ -95,6 +99,11 @@ export async function changeStatus(
     return refusal || moveTrip(tx, trip, changeFor(tx, trip, side, asked), side);
   });
   if (outcome instanceof Refusal) throw outcome;
+
+  // The job may have been closed for its provider while they were typing its cash.
+  const { cashReceived, fareCash } = asked;
+  if (outcome.status === 'completed' && outcome.cashReceived === null && cashReceived !== undefined)
+    return recordCash(ctx, actor, id, { cashReceived, fareCash });
   return tripView(ctx, actor, outcome);
 }
 

@@ -70,8 +70,8 @@ const why = ({ trip: { endCause, cancelReason } }: Facts, byChoice: Localized | 
   );
 
 function whoAndCar({ name, trip: { vehicle } }: Facts): Localized {
-  const car = vehicle ? [`${vehicle.colour} ${vehicle.make} ${vehicle.model}`, vehicle.plate] : [];
-  const text = [name, ...car].join(' · ');
+  const car = vehicle ? [vehicle.plate, `${vehicle.colour} ${vehicle.make} ${vehicle.model}`] : [];
+  const text = [...car, name].join(' · ');
   return { en: text, es: text };
 }
 
