@@ -3,7 +3,7 @@ import { startServer } from '../../apps/server/test/processes';
 import { Town } from './town';
 
 /** A Monday in winter, when the sample town's clocks show UTC. */
-const OPENING_TIME = '2027-01-11T06:00:00Z';
+export const OPENING_TIME = '2027-01-11T06:00:00Z';
 
 export const test = base.extend({
   town: async ({}, use) => {
