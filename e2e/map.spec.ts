@@ -4,15 +4,25 @@ import { button, sees, tap } from './support/gestures';
 import { rideAfter } from './support/jobs';
 import { carSlant, dragMap } from './support/riding';
 
+async function pullSheet(page, down) {
+  const handle = page.getByTestId('sheet-handle').filter({ visible: true });
+  await handle.hover();
+  const { x, y, width } = await handle.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + down, { steps: 6 });
+  await page.mouse.up();
+}
+
 test('the map follows the car until it is moved, and does without WebGL', async ({
   town,
   phone,
 }) => {
   const { rider, driver, ride } = await rideAfter(town, ['arriving']);
   await driver.ping(town.place(0.5, 0));
-  const page = await phone(rider, { path: `tracking/${ride.id}` });
+  const page = await phone(rider, { path: `tracking/${ride.id}`, at: town.place(0, 0.05) });
   const car = page.getByTestId('car');
   await expect(car).toBeInViewport();
+  await expect(page.getByTestId('my-dot')).toBeInViewport();
 
   await dragMap(page, 40, 0);
   await driver.ping(town.place(2, 2));
@@ -27,6 +37,12 @@ test('the map follows the car until it is moved, and does without WebGL', async 
     .getByRole('heading', { name: 'Your driver is on the way' })
     .boundingBox();
   expect(pin.y + pin.height).toBeLessThan(sheet.y - 24);
+
+  const plate = page.getByText(driver.vehicle.plate, { exact: true });
+  await pullSheet(page, 300);
+  await expect(plate).not.toBeInViewport();
+  await pullSheet(page, -300);
+  await expect(plate).toBeInViewport({ ratio: 1 });
 
   await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
   await page.reload();

@@ -42,6 +42,7 @@ test('both phones declare background location, and neither the microphone', asyn
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
     ]),
   );
   expect(permissions).not.toContain('RECORD_AUDIO');

@@ -18,7 +18,11 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: [
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      // Without it, Android may hold a scheduled reminder back by up to an hour.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',

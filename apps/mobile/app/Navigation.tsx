@@ -43,7 +43,8 @@ function Surroundings({ children }: PropsWithChildren): ReactElement {
 
 const Stack = createNativeStackNavigator({
   initialRouteName: 'Tabs',
-  screenOptions: { headerShown: false },
+  // From iOS 26 a swipe anywhere would go back, also one that means to drag a map.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   layout: Surroundings,
   screens: {
     Tabs: { screen: Tabs, linking: { path: '', screens: tabPaths } },

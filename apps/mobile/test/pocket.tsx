@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, render } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
@@ -41,7 +42,7 @@ jest.mock('expo-notifications', () => ({
 
 const mockTray = { shown: [], scheduled: new Map() };
 const tasks = Object.fromEntries(defineTask.mock.calls);
-const appStateListeners = new Set();
+const appState = new EventEmitter();
 
 export const NOW = Date.parse('2027-01-11T06:00:00Z');
 
@@ -84,26 +85,29 @@ http.defaults.adapter = async (config) => {
 export const MY_BOOKINGS = '/trips?when=upcoming&side=customer';
 export const MY_JOBS = '/trips?when=upcoming&side=provider';
 
-function OnceLoaded({ children }) {
+function OnceLoaded(props) {
   const loaded = [useGetMeQuery(), useGetRegionQuery()].every(({ data }) => data);
-  return loaded && <NavigationContainer>{children}</NavigationContainer>;
+  return loaded && <NavigationContainer {...props} />;
 }
 
 export const phone = {
   tray: mockTray,
   deliver: (...locations) => phone.runTask('share-position', { data: { locations } }),
   runTask: (name, body = {}) => act(() => tasks[name](body)),
-  async open(watcher) {
+  async open(watcher, linking) {
     render(
       <AccountStore accountId="me">
-        <OnceLoaded>{watcher}</OnceLoaded>
+        <OnceLoaded linking={linking}>{watcher}</OnceLoaded>
       </AccountStore>,
     );
     await settle();
   },
   async moveTo(state) {
     AppState.currentState = state;
-    act(() => appStateListeners.forEach((listener) => listener(state)));
+    await phone.emit('change', state);
+  },
+  async emit(...event) {
+    act(() => void appState.emit(...event));
     await settle();
   },
 };
@@ -112,9 +116,9 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: NOW });
   jest.clearAllMocks();
   AppState.currentState = 'active';
-  AppState.addEventListener.mockImplementation((_, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
+  AppState.addEventListener.mockImplementation((event, listener) => {
+    appState.on(event, listener);
+    return { remove: () => appState.off(event, listener) };
   });
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
   Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });

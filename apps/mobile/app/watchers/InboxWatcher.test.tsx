@@ -1,18 +1,14 @@
 import { HOUR, MINUTE, SECOND } from '@dlt/domain/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fixAged, MY_BOOKINGS, NOW, pass, phone, server } from '@/test/pocket';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { announce } from '@/components/Banner';
 import { endSession } from '@/config/session';
 import { InboxWatcher } from './InboxWatcher';
 
-const mockLinkTo = jest.fn();
 jest.mock('@/components/Banner');
-jest.mock('@react-navigation/native', () => ({
-  ...jest.requireActual('@react-navigation/native'),
-  useLinkTo: () => mockLinkTo,
-}));
 
 const notice = (title, more) => ({
   id: title,
@@ -120,9 +116,29 @@ test('the tap that launched the app opens its link and marks it as read', async 
   Notifications.getLastNotificationResponse.mockReturnValueOnce({
     notification: { request: { content: { data: { id: 'tapped', link: '/tracking/1' } } } },
   });
-  await phone.open(<InboxWatcher />);
+  const Stack = createNativeStackNavigator();
+  const [Home, Tracking] = [jest.fn(), jest.fn()];
+  await phone.open(
+    <Stack.Navigator
+      layout={({ children }) => (
+        <>
+          {children}
+          <InboxWatcher />
+        </>
+      )}
+    >
+      <Stack.Screen name="Home">{Home}</Stack.Screen>
+      <Stack.Screen name="Tracking">{Tracking}</Stack.Screen>
+    </Stack.Navigator>,
+    {
+      prefixes: [],
+      getInitialURL: () => null,
+      subscribe: () => {},
+      config: { path: 'app', screens: { Tracking: 'tracking/:tripId' } },
+    },
+  );
 
-  expect(mockLinkTo.mock.calls).toEqual([['/app/tracking/1']]);
+  expect(Tracking.mock.lastCall).toMatchObject([{ route: { params: { tripId: '1' } } }]);
   expect(server.sent('/notifications/read')).toEqual([{ ids: ['tapped'] }]);
 });
 

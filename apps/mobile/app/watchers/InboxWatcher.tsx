@@ -1,5 +1,13 @@
 import type { Notification } from '@dlt/domain/contract/notifications';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { announce } from '@/components/Banner';
 import { isInForeground } from '@/device/foreground';
 import { haptics } from '@/device/haptics';
@@ -28,6 +36,7 @@ export function InboxWatcher(): ReactNode {
   const open = useOpenNotification();
   const inForeground = useInForeground();
   const trayShows = useNotificationAccess().access === 'granted';
+  const navigation = use(NavigationContainerRefContext);
   const missed = useRef<Notification>(null);
 
   function showBanner(notification: Notification): void {
@@ -65,7 +74,12 @@ export function InboxWatcher(): ReactNode {
     if (firstPage) void receiveInbox(firstPage);
   }, [firstPage]);
 
-  useEffect(() => tray.onTap(open), [open]);
+  // The navigator around this mounts after it, and would drop the tap that launched the app.
+  const canNavigate = useSyncExternalStore(
+    (changed) => navigation?.addListener('ready', changed) ?? (() => {}),
+    () => navigation?.isReady(),
+  );
+  useEffect(() => (canNavigate ? tray.onTap(open) : undefined), [canNavigate, open]);
 
   return <ScheduledAlerts />;
 }

@@ -2,6 +2,8 @@ import { SECOND } from '@dlt/domain/time';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { MY_BOOKINGS, MY_JOBS, pass, phone, server } from '@/test/pocket';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
+import { askForLocation } from '@/device/location/access';
 import { Linking } from 'react-native';
 import { LocationHelp } from '@/components/LocationHelp';
 import { LocationSharing } from './LocationSharing';
@@ -95,3 +97,26 @@ test.each([
   expect(openSettings).toHaveBeenCalled();
   expect(server.sent('/pings')).toEqual([]);
 });
+
+if (Platform.OS === 'android')
+  describe('with location switched off', () => {
+    const switchOn = async () => void Location.hasServicesEnabledAsync.mockResolvedValue(true);
+
+    beforeEach(async () => {
+      Location.hasServicesEnabledAsync.mockResolvedValue(false);
+      await server.change({ '/me/provider': { online: true } });
+      await phone.open(<LocationSharing />);
+      expect(phone.updatesRunning).toBe(false);
+    });
+
+    test('pings start once it is switched on in the quick settings', async () => {
+      await switchOn();
+      await phone.emit('focus');
+      expect(phone.updatesRunning).toBe(true);
+    });
+
+    test("asking for it brings up the system's own switch", async () => {
+      Location.enableNetworkProviderAsync.mockImplementationOnce(switchOn);
+      expect(await act(askForLocation)).toBe('always');
+    });
+  });

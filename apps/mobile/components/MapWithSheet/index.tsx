@@ -1,18 +1,26 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { Column } from '@/components/Layout';
 import { SheetBackground, SheetHandle } from '@/components/Sheet';
+import { unscrollable } from '@/components/Sheet/unscrollable';
 import { MapCover } from '@/components/TownMap';
 import { colours, GUTTER, SLIDE } from '@/constants/theme';
 import { useSize } from '@/hooks/useSize';
 
-const HANDLE_HEIGHT = 16;
 /** What still shows of a sheet that has been pulled down. */
 const LOWERED_HEIGHT = 76;
 /** On a short screen the map gives way, down to a strip, so that the sheet can be read. */
 const ROOMY_SHEET = 290;
 const SMALLEST_MAP = 140;
+/** A flick counts as a pull that goes on for so many seconds. */
+const FLICK_LASTS = 0.2;
 
 interface MapWithSheetProps {
   /** A TownMap, or a small component that draws one. */
@@ -23,7 +31,11 @@ interface MapWithSheetProps {
   share?: number;
 }
 
-/** A full-bleed map under a sheet that fits its content, and can be pulled down out of the way. */
+/**
+ * A full-bleed map under a sheet that fits its content, and can be pulled down out of the way.
+ * The sheet is plain layout: one with snap points shows only after several frames of measuring,
+ * which a starting map holds up.
+ */
 export function MapWithSheet({
   map,
   footer,
@@ -31,53 +43,49 @@ export function MapWithSheet({
   children,
 }: PropsWithChildren<MapWithSheetProps>): ReactNode {
   const [stage, measureStage] = useSize();
+  const [{ height } = { height: 0 }, measureSheet] = useSize();
   const [content, measureContent] = useSize();
   const [lowered, setLowered] = useState(false);
-  const [hidden, setHidden] = useState(false);
+  const drop = useSharedValue(0);
 
-  // In a browser a screen behind another has no height, and a sheet left there loses its place.
-  function onStageLayout(event: LayoutChangeEvent): void {
-    measureStage(event);
-    setHidden(event.nativeEvent.layout.height === 0);
-    if (hidden) setLowered(false);
-  }
+  const maxHeight = stage
+    ? Math.max(stage.height * share, Math.min(ROOMY_SHEET, stage.height - SMALLEST_MAP))
+    : (`${share * 100}%` as const);
+  const fullDrop = height - Math.min(LOWERED_HEIGHT, height / 2);
+  const restingDrop = lowered ? fullDrop : 0;
+  const scrolls = content && content.height > height;
 
-  const room = stage?.height ?? 0;
-  const greatest = Math.max(room * share, Math.min(ROOMY_SHEET, room - SMALLEST_MAP));
-  const wanted = (content?.height ?? greatest / 2) + HANDLE_HEIGHT;
-  const raisedHeight = Math.ceil(Math.min(greatest, wanted));
-  const loweredHeight = Math.min(LOWERED_HEIGHT, raisedHeight / 2);
+  useEffect(() => drop.set(withTiming(restingDrop, SLIDE)), [drop, restingDrop]);
+  const dropped = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const pull = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => drop.set(clamp(restingDrop + translationY, 0, fullDrop)))
+    .onEnd(({ translationY, velocityY }) => {
+      const lowers = restingDrop + translationY + velocityY * FLICK_LASTS > fullDrop / 2;
+      drop.set(withTiming(lowers ? fullDrop : 0, SLIDE));
+      setLowered(lowers);
+    });
 
   return (
     <>
-      <View testID="map-stage" style={styles.stage} onLayout={onStageLayout}>
-        <MapCover value={lowered ? loweredHeight : raisedHeight}>{map}</MapCover>
-        {stage && !hidden && (
-          <BottomSheet
-            index={1}
-            snapPoints={[loweredHeight, raisedHeight]}
-            onChange={(index) => setLowered(index === 0)}
-            animateOnMount={false}
-            animationConfigs={SLIDE}
-            enableDynamicSizing={false}
-            enableContentPanningGesture={false}
-            enableOverDrag={false}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            handleComponent={SheetHandle}
-            backgroundComponent={SheetBackground}
-          >
-            <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-              <Column style={styles.content} onLayout={measureContent}>
-                {children}
-              </Column>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        )}
+      <View testID="map-stage" style={[styles.stage, unscrollable]} onLayout={measureStage}>
+        <MapCover value={Math.round(height - restingDrop)}>{map}</MapCover>
+        <Animated.View style={[styles.sheet, { maxHeight }, dropped]} onLayout={measureSheet}>
+          <SheetBackground style={StyleSheet.absoluteFill} />
+          <GestureDetector gesture={pull}>
+            <View testID="sheet-handle" collapsable={false} style={styles.handle}>
+              <SheetHandle />
+            </View>
+          </GestureDetector>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+            <Column style={styles.content} onLayout={measureContent}>
+              {children}
+            </Column>
+          </ScrollView>
+        </Animated.View>
       </View>
       {footer ? (
-        <Column gap={8} style={[styles.footer, wanted > greatest && styles.ruled]}>
+        <Column gap={8} style={[styles.footer, scrolls && styles.ruled]}>
           {footer}
         </Column>
       ) : null}
@@ -87,7 +95,9 @@ export function MapWithSheet({
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
-  content: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
+  sheet: { position: 'absolute', right: 0, bottom: 0, left: 0 },
+  handle: { paddingBottom: 4 },
+  content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 12 },
   ruled: { borderTopColor: colours.divider },
   footer: {
     borderTopWidth: 1,

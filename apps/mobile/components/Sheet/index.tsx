@@ -107,7 +107,7 @@ export function SheetHandle(): ReactNode {
   );
 }
 
-export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+export function SheetBackground({ style }: Pick<BottomSheetBackgroundProps, 'style'>): ReactNode {
   return <View style={[style, styles.background]} />;
 }
 

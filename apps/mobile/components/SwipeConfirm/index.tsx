@@ -47,8 +47,8 @@ export function SwipeConfirm({ label, onConfirm }: SwipeConfirmProps): ReactNode
   }, []);
 
   return (
-    <View style={styles.rail}>
-      <LinearGradient {...accentGradient} style={StyleSheet.absoluteFill} />
+    <View style={[styles.rail, offline && styles.unusable]}>
+      {!offline && <LinearGradient {...accentGradient} style={StyleSheet.absoluteFill} />}
       <Rail key={round} label={label} busy={busy} offline={offline} onConfirm={confirm} />
     </View>
   );
@@ -92,7 +92,7 @@ const Rail = memo(function Rail({
       thumbIconComponent={busy ? Spinner : Arrow}
       thumbIconBackgroundColor={colours.paper}
       thumbIconBorderColor={colours.paper}
-      disabledRailBackgroundColor={offline ? colours.divider : 'transparent'}
+      disabledRailBackgroundColor="transparent"
       disabledThumbIconBackgroundColor={colours.paper}
       disabledThumbIconBorderColor={colours.paper}
     />
@@ -101,6 +101,7 @@ const Rail = memo(function Rail({
 
 const styles = StyleSheet.create({
   rail: { borderRadius: radii.pill, overflow: 'hidden', backgroundColor: colours.accent },
+  unusable: { backgroundColor: colours.divider },
   container: { margin: 0, paddingVertical: 2 },
   label: { paddingHorizontal: THUMB_SIZE + 8 },
 });

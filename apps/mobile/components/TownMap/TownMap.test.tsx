@@ -26,10 +26,15 @@ function Following() {
   );
 }
 
-async function openMap() {
+async function mountMap() {
   car.set(at(2, 0, 350));
   await phone.open(<Following />);
   layOut('map');
+}
+
+async function openMap() {
+  await mountMap();
+  fireEvent(systemMap(), 'mapReady');
 }
 
 function isInFrame(point) {
@@ -37,6 +42,13 @@ function isInFrame(point) {
   const { latitude: south, longitude: west } = southWest;
   return isWithin(point, { south, west, north: northEast.latitude, east: northEast.longitude });
 }
+
+test('a map that is not ready is neither padded nor asked to glide a marker', async () => {
+  await mountMap();
+  driveTo(at(1.9, 0));
+  expect(systemMap().props.mapPadding).toBeUndefined();
+  expect(commands.animateMarkerToCoordinate).not.toHaveBeenCalled();
+});
 
 test('the marker reaches each new fix although the native animation does nothing', async () => {
   await openMap();
@@ -70,7 +82,6 @@ test('the car turns the short way, faces where it drives, and does not spin when
 
 test('the camera keeps the car and the pin above the sheet, and moves only when it must', async () => {
   await openMap();
-  fireEvent(systemMap(), 'mapReady');
   expect(systemMap().props.mapPadding.bottom).toBe(300);
 
   for (let ping = 40; ping >= 0; ping--) {
@@ -83,7 +94,6 @@ test('the camera keeps the car and the pin above the sheet, and moves only when 
 
 test('a user who has panned is left alone until they recentre', async () => {
   await openMap();
-  fireEvent(systemMap(), 'mapReady');
   fireEvent(systemMap(), 'panDrag');
   driveTo(at(3, 3));
   expect(isInFrame(at(3, 3))).toBe(false);
@@ -95,7 +105,7 @@ test('a user who has panned is left alone until they recentre', async () => {
 describe('with no Android maps key', () => {
   beforeEach(async () => {
     build.hasAndroidMapsKey = false;
-    await openMap();
+    await mountMap();
   });
 
   test('only iOS mounts the system map', () => {

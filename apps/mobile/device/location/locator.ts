@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { AppState, Platform } from 'react-native';
 import { i18n } from '@/config/i18n';
 import { colours } from '@/constants/theme';
 import { fixOf, PING_INTERVAL, type Locator } from './shared';
@@ -16,10 +17,18 @@ export const locator: Locator = {
     return (await Location.getBackgroundPermissionsAsync()).granted ? 'always' : 'whileInUse';
   },
 
-  // A phone's permissions change only in its settings, with the app out of view.
-  onAccessChange: () => () => {},
+  // Android's quick settings switch location on and off while the app stays in view.
+  onAccessChange(listener) {
+    const focus = Platform.OS === 'android' ? AppState.addEventListener('focus', listener) : null;
+    return () => focus?.remove();
+  },
 
-  ask: () => Location.requestForegroundPermissionsAsync(),
+  async ask() {
+    const { granted } = await Location.requestForegroundPermissionsAsync();
+    // Android offers to switch location on, and rejects on a no. iOS ignores the call.
+    if (granted && !(await Location.hasServicesEnabledAsync()))
+      await Location.enableNetworkProviderAsync().catch(() => {});
+  },
 
   askForAlways: () => Location.requestBackgroundPermissionsAsync(),
 

@@ -45,6 +45,7 @@ beforeEach(async () => {
   await phone.open(<TrackingScreen route={{ params: { tripId: 'ride' } }} />);
   layOut('map-stage');
   layOut('map');
+  fireEvent(screen.getByTestId('system-map'), 'mapReady');
   await server.change({});
 });
 

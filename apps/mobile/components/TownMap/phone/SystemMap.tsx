@@ -46,6 +46,7 @@ export function SystemMap({
   const { label, frame, following, covered, margin, pins, me, car, circle, line = [] } = scene;
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(regionOf(frame));
+  // On Android, padding a map that is not ready, or gliding a marker on it, crashes the app.
   const [ready, setReady] = useState(false);
   const isGoogle = provider === 'google';
   const panned = (): void => onEvent({ type: 'panned' });
@@ -70,7 +71,7 @@ export function SystemMap({
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
       // It keeps the map's credit in view too. A frame's margin is added to it.
-      mapPadding={{ top: 0, right: 0, bottom: covered, left: 0 }}
+      mapPadding={ready ? { top: 0, right: 0, bottom: covered, left: 0 } : undefined}
       mapType={isGoogle ? 'standard' : 'mutedStandard'}
       customMapStyle={PALE_GOOGLE_MAP}
       userInterfaceStyle="light"
@@ -111,7 +112,7 @@ export function SystemMap({
           <MyDot />
         </DrawnMarker>
       )}
-      {car && <CarMarker car={car} turnedByMap={isGoogle} />}
+      {car && ready && <CarMarker car={car} turnedByMap={isGoogle} />}
       {pins?.map((pin, index) => (
         <PinMarker key={index} pin={pin} />
       ))}

@@ -3,12 +3,14 @@ import { ABOARD, BEFORE_PICKUP } from '@dlt/domain/statuses';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TownMap, type MapPin } from '@/components/TownMap';
+import { useMyPosition } from '@/hooks/useMyPosition';
 import { lastStopOf } from '@/utils/trips';
 import { useLive } from './useLive';
 
 export function LiveMap({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const car = useLive(trip.id, 'position');
+  const me = useMyPosition().position;
   const { status, pickup } = trip;
   const lastStop = lastStopOf(trip);
 
@@ -18,12 +20,16 @@ export function LiveMap({ trip }: { trip: Trip }): ReactNode {
   if (lastStop && !BEFORE_PICKUP.includes(status))
     pins.push({ kind: 'destination', point: lastStop });
 
+  const points = pins.map(({ point }) => point);
+
   return (
     <TownMap
       label={t('tracking.map')}
       car={car}
       pins={pins}
-      line={pins.map(({ point }) => point)}
+      line={points}
+      me={ABOARD.includes(status) ? null : me}
+      fit={car ? [...points, car] : points}
     />
   );
 }
