@@ -62,7 +62,7 @@ test('an instructor goes from applying to accepting a moved lesson', async ({ to
   });
 
   await test.step('mend', async () => {
-    await tap(page, 'Mend and send again');
+    await tap(page, 'Fix and send again');
     await sees(page, 'The plate is not the one in the photo');
     await tap(page, /^Car/);
     await fillIn(page, { Plate: 'CY19 KXD' });

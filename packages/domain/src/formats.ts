@@ -1,9 +1,12 @@
 import type { LocalDate } from './calendar';
 import type { Language } from './language';
+import { decimalsOf } from './money';
 
 /** How one language writes the region's money and times, whatever zone the device is in. */
 export interface Formats {
   money: (amount: number) => string;
+  /** 1250.50 or 1250,50: an amount as the starting text of a field */
+  figure: (amount: number) => string;
   /** 14:30 */
   time: (instant: Date | string) => string;
   /** Tue 12 Jan */
@@ -24,6 +27,11 @@ export function formatsFor(
     currency,
     currencyDisplay: 'narrowSymbol',
   });
+  const figure = new Intl.NumberFormat(locale, {
+    useGrouping: false,
+    minimumFractionDigits: decimalsOf(currency),
+    maximumFractionDigits: decimalsOf(currency),
+  });
   const showing = (parts: Intl.DateTimeFormatOptions): Formats['time'] => {
     const format = new Intl.DateTimeFormat(locale, { ...parts, timeZone });
     return (instant) => format.format(new Date(instant));
@@ -33,6 +41,7 @@ export function formatsFor(
 
   return {
     money: (amount) => money.format(amount),
+    figure: (amount) => figure.format(amount),
     time,
     day,
     dayAndTime: (instant) => `${day(instant)}, ${time(instant)}`,

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { amountAsTyped, typedAmount } from './typedAmount';
+import { formatsFor } from './formats';
+import { typedAmount } from './typedAmount';
 
 const problemWith = (typed, currency = 'GBP') =>
   typedAmount(currency).safeParse(typed).error.issues[0].params.en;
@@ -43,7 +44,9 @@ test('an amount reads back however its locale writes it', () => {
   const writers = ['en-GB', 'es-ES', 'fr-FR', 'de-DE'].map(
     (locale) => new Intl.NumberFormat(locale, { style: 'currency', currency: 'EUR' }).format,
   );
-  const writer = fc.constantFrom(...writers, (amount) => amountAsTyped(amount, 'EUR'));
+  const spain = { timeZone: 'Europe/Madrid', currency: 'EUR', country: 'ES' };
+  const ours = ['en', 'es'].map((language) => formatsFor(language, spain).figure);
+  const writer = fc.constantFrom(...writers, ...ours);
   fc.assert(
     fc.property(fc.nat(999_999_999), writer, (cents, write) => {
       expect(typedAmount('EUR').parse(write(cents / 100))).toBe(cents / 100);

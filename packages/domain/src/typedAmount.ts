@@ -73,8 +73,3 @@ export function typedAmount(currency: string): z.ZodType<number, string> {
     })
     .pipe(amount);
 }
-
-/** An amount as the starting text of such a field. */
-export function amountAsTyped(value: number, currency: string): string {
-  return value.toFixed(decimalsOf(currency));
-}

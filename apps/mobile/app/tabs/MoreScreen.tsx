@@ -51,7 +51,7 @@ export function MoreScreen(): ReactNode {
         {side === 'customer' && (
           <Tile
             icon="location-outline"
-            label={t('shell.more.pickups')}
+            label={t('places.pickups.title')}
             onPress={() => navigate('Pickups')}
           />
         )}
@@ -139,5 +139,5 @@ function Tile({
 
 const styles = StyleSheet.create({
   grid: { rowGap: 12 },
-  tile: { width: '48%', minWidth: scalable(130), minHeight: 104, alignItems: 'center' },
+  tile: { width: '48%', minWidth: scalable(130, 2.2), minHeight: 104, alignItems: 'center' },
 });

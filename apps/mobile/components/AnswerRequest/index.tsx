@@ -38,13 +38,13 @@ export function AnswerRequest({ lesson }: { lesson: Lesson }): ReactNode {
           online
           grow
           variant="outlined"
-          label={t('diary.requests.decline')}
+          label={t('common.decline')}
           onPress={() => setDeclining(true)}
         />
         <Button
           online
           grow
-          label={t('diary.requests.accept')}
+          label={t('common.accept')}
           disabled={!settled}
           busy={isLoading && !declining}
           onPress={() => answer('confirmed').then(haptics.success, announceFailure)}

@@ -97,6 +97,7 @@ export function GlyphButton({
 const styles = StyleSheet.create({
   button: {
     minHeight: 46,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -21,12 +21,15 @@ export function CashLine({ trip, large }: { trip: Trip; large?: boolean }): Reac
   const due = cashDueOf(trip);
   return (
     <Row wrap>
-      <Icon name="cash-outline" size={large ? 28 : 18} />
-      <Text size={large ? 'display' : 'small'} weight="semibold">
-        {due !== null
-          ? t('trips.cash.due', { amount: money(due) })
-          : trip.kind === 'ride' && t('trips.cash.estimate', { amount: money(trip.fareEstimate) })}
-      </Text>
+      <Row style={{ flexShrink: 1 }}>
+        <Icon name="cash-outline" size={large ? 28 : 18} />
+        <Text size={large ? 'display' : 'small'} weight="semibold">
+          {due !== null
+            ? t('trips.cash.due', { amount: money(due) })
+            : trip.kind === 'ride' &&
+              t('trips.cash.estimate', { amount: money(trip.fareEstimate) })}
+        </Text>
+      </Row>
       {completed && <Payment due={due} received={trip.cashReceived} />}
     </Row>
   );

@@ -1,7 +1,7 @@
 import type { CashRecord } from '@dlt/domain/contract/cash';
 import { problem } from '@dlt/domain/contract/problems';
 import { fareRange, fareRangeMessage, isFareInRange } from '@dlt/domain/fares';
-import { amountAsTyped, typedAmount } from '@dlt/domain/typedAmount';
+import { typedAmount } from '@dlt/domain/typedAmount';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -36,14 +36,14 @@ export function CashSheet(props: CashSheetProps): ReactNode {
 function CashForm({ amount, asksFare, saveLabel, onSave, onClose }: CashSheetProps): ReactNode {
   const { t } = useTranslation();
   const { currency } = useRegion();
-  const { money } = useFormats();
+  const { money, figure } = useFormats();
   const range = fareRange(amount, currency);
   const anAmount = typedAmount(currency);
   const aFare = anAmount.refine(
     (fare) => isFareInRange(fare, range),
     problem(fareRangeMessage(range, money)),
   );
-  const inFull = amountAsTyped(amount, currency);
+  const inFull = figure(amount);
   const { control, formState, handleSubmit, getFieldState, setValue, showFailure } =
     useValidatedForm(z.object({ fareCash: aFare, cashReceived: anAmount }), {
       fareCash: inFull,

@@ -4,7 +4,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { Tappable, type TappableProps } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { colours, radii } from '@/constants/theme';
+import { colours, TOUCH_TARGET } from '@/constants/theme';
 
 interface ChipProps extends Omit<TappableProps, 'children'> {
   label: string;
@@ -67,9 +67,10 @@ const styles = StyleSheet.create({
     gap: 4,
     maxWidth: '100%',
     paddingHorizontal: 10,
+    paddingVertical: 4,
     borderWidth: 1,
     borderColor: colours.border,
-    borderRadius: radii.pill,
+    borderRadius: TOUCH_TARGET / 2,
     backgroundColor: colours.paper,
   },
   selected: { borderColor: colours.ink, backgroundColor: colours.ink },

@@ -16,7 +16,7 @@ export function Itinerary({ from, to }: ItineraryProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap={10}>
-      {from && <Stop icon="location-outline" caption={t('job.pickup')} place={from} />}
+      {from && <Stop icon="location-outline" caption={t('trips.pickup')} place={from} />}
       {to && <Stop icon="flag-outline" caption={t('job.dropOff')} place={to} />}
     </Column>
   );

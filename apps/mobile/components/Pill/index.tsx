@@ -50,7 +50,7 @@ export function Pill<Value>({
             size={compact ? 'caption' : 'small'}
             weight="semibold"
             tone={index === chosen ? 'inverse' : 'ink'}
-            maxFontSizeMultiplier={compact ? COMPACT_SCALE : undefined}
+            maxFontSizeMultiplier={compact ? COMPACT_SCALE : 1.5}
           >
             {option.label}
           </Text>

@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/Layout';
 import { Portrait } from '@/components/Portrait';
 import { RatingSummary } from '@/components/Stars';
 import { Text } from '@/components/Text';
+import { scalable } from '@/components/Text/scalable';
 import { colours } from '@/constants/theme';
 
 type Provider = z.input<typeof providerCard>;
@@ -19,9 +20,9 @@ export function ProviderCard({ provider }: { provider: Provider | null }): React
   const { name, photoUrl, ratingAvg, ratingCount, certifiedUntil, vehicle } = provider;
 
   return (
-    <Row gap={12} align="flex-start">
+    <Row wrap gap={12} align="flex-start">
       <Portrait photoUrl={photoUrl} size={56} />
-      <Column gap={4} grow>
+      <Column gap={4} grow style={{ flexBasis: scalable(120) }}>
         <Row wrap gap={4} justify="space-between">
           <Text weight="semibold">{name}</Text>
           <Text weight="bold" style={styles.plate}>

@@ -1,5 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
-import { createContext, use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/components/Layout';
@@ -7,6 +6,7 @@ import { TitleBar, type TitleBarProps } from '@/components/TitleBar';
 import { colours, columnWidths, GUTTER } from '@/constants/theme';
 import { BackButton } from './BackButton';
 import { OfflineStrip } from './OfflineStrip';
+import { Page } from './Page';
 
 /** Set around a tab's screen: what its title bar holds in place of Back. */
 export const TabAccessories = createContext<Omit<TitleBarProps, 'title'> | null>(null);
@@ -29,8 +29,6 @@ export function Screen({
 }: PropsWithChildren<ScreenProps>): ReactNode {
   const insets = useSafeAreaInsets();
   const tab = use(TabAccessories);
-  const navigation = use(NavigationContext);
-  useEffect(() => navigation?.setOptions({ title: titleBar.title }), [navigation, titleBar.title]);
   const frame = {
     maxWidth: columnWidths[wide ? 'wide' : 'phone'],
     paddingTop: insets.top,
@@ -39,7 +37,7 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.surround}>
-      <View style={[styles.column, frame]}>
+      <Page title={titleBar.title} style={[styles.column, frame]}>
         <TitleBar {...(tab ?? { left: <BackButton /> })} {...titleBar} />
         <OfflineStrip />
         {bleed ? (
@@ -58,7 +56,7 @@ export function Screen({
             {footer}
           </Column>
         ) : null}
-      </View>
+      </Page>
     </KeyboardAvoidingView>
   );
 }

@@ -68,7 +68,7 @@ function OpenSheet({
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
       backdropComponent={firm ? Scrim : ClosingScrim}
-      containerStyle={styles.column}
+      containerStyle={[styles.column, unscrollable]}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <Dialog
@@ -76,8 +76,8 @@ function OpenSheet({
           onDismiss={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
         >
-          <Row>
-            <Heading size="title" grow>
+          <Row align="flex-start">
+            <Heading size="title" grow style={styles.title}>
               {title}
             </Heading>
             <GlyphButton
@@ -123,8 +123,9 @@ function ClosingScrim({ style }: BottomSheetBackdropProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  column: { maxWidth: columnWidths.phone, marginHorizontal: 'auto', ...unscrollable },
+  column: { maxWidth: columnWidths.phone, marginHorizontal: 'auto' },
   content: { gap: 12, paddingHorizontal: GUTTER },
+  title: { paddingTop: 9 },
   cross: { marginRight: -8 },
   footer: { marginTop: 4 },
   handle: { alignItems: 'center', paddingTop: 8, paddingBottom: 4 },

@@ -65,7 +65,7 @@ export function RatingSummary({
   const { t } = useTranslation();
   const isRated = ratingCount > 0;
   return (
-    <Row gap={4}>
+    <Row gap={4} style={{ flexShrink: 1 }}>
       <Star lit={isRated} size={14} />
       <Text size="small" tone={isRated ? 'ink' : 'muted'}>
         {isRated

@@ -1,4 +1,4 @@
-import type { TripStatus } from '@dlt/domain/contract/trips';
+import type { TripKind, TripStatus } from '@dlt/domain/contract/trips';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
@@ -14,7 +14,8 @@ const SIGNALS: Partial<Record<TripStatus, Signal>> = {
   no_driver: 'danger',
 };
 
-export function StatusBadge({ status }: { status: TripStatus }): ReactNode {
+export function StatusBadge({ kind, status }: { kind: TripKind; status: TripStatus }): ReactNode {
   const { t } = useTranslation();
-  return <Badge label={t(`common.status.${status}`)} signal={SIGNALS[status] ?? 'accent'} />;
+  const label = t(`common.status.${status}`, { context: kind });
+  return <Badge label={label} signal={SIGNALS[status] ?? 'accent'} />;
 }

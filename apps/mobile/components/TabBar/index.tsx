@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { colours, columnWidths, radii, TAB_BAR_HEIGHT, textSizes } from '@/constants/theme';
+import { colours, columnWidths, radii, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { haptics } from '@/device/haptics';
 import { Backing } from './Backing';
 
@@ -36,7 +36,7 @@ export function TabBar<Name extends string>({
           >
             <Icon name={icon} />
             {/* As in the system's own tab bars, these labels keep their size. */}
-            <Text weight="semibold" allowFontScaling={false} style={styles.label}>
+            <Text size="caption" weight="semibold" maxFontSizeMultiplier={1}>
               {label}
             </Text>
           </Tappable>
@@ -64,5 +64,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.tab,
   },
   current: { borderColor: colours.ink },
-  label: { fontSize: textSizes.caption, lineHeight: 15 },
 });

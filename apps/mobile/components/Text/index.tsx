@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { colours, fonts, textSizes } from '@/constants/theme';
-import { scalable } from './scalable';
+import { fontLength } from './scalable';
 
 const tones = {
   ink: colours.ink,
@@ -12,6 +12,9 @@ const tones = {
   warning: colours.warningInk,
   inverse: colours.paper,
 };
+
+/** Text that is already large grows less, or its words would not fit across a phone. */
+const GREATEST_SCALES: Record<string, number> = { display: 1.5, title: 1.6, heading: 1.8 };
 
 export interface TextProps extends NativeTextProps {
   size?: keyof typeof textSizes;
@@ -28,18 +31,20 @@ export function Text({
   tone = 'ink',
   centred,
   grow,
+  maxFontSizeMultiplier = GREATEST_SCALES[size],
   style,
   ...props
 }: TextProps): ReactNode {
   return (
     <NativeText
       {...props}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         {
           color: tones[tone],
           fontFamily: fonts[weight],
-          fontSize: scalable(textSizes[size], props.maxFontSizeMultiplier),
-          lineHeight: scalable(textSizes[size] * 1.25, props.maxFontSizeMultiplier),
+          fontSize: fontLength(textSizes[size], maxFontSizeMultiplier),
+          lineHeight: fontLength(textSizes[size] * 1.25, maxFontSizeMultiplier),
           flexShrink: 1,
           minWidth: 0,
         },

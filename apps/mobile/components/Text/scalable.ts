@@ -1,2 +1,8 @@
-/** Phones apply the reader's text size, and any limit on it, by themselves. */
-export const scalable = (size: number, _greatestScale?: number | null): number => size;
+import { PixelRatio } from 'react-native';
+
+/** A length that grows with the reader's text size. */
+export const scalable = (size: number, greatestScale?: number | null): number =>
+  size * Math.min(PixelRatio.getFontScale(), greatestScale ?? Infinity);
+
+/** A font's size or line height, which a phone scales by itself. */
+export const fontLength: typeof scalable = (size) => size;

@@ -5,3 +5,5 @@ export function scalable(size: number, greatestScale?: number | null): number {
     ? `min(${scaled}, ${size * greatestScale}px)`
     : scaled) as unknown as number;
 }
+
+export const fontLength: typeof scalable = scalable;

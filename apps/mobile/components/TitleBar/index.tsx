@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colours.divider,
   },
   left: { minWidth: TOUCH_TARGET, flexShrink: 1e6, alignItems: 'flex-start' },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, padding: 4 },
   right: { minWidth: TOUCH_TARGET },
 });

@@ -36,7 +36,7 @@ export const TripCard = memo(function TripCard({ trip }: { trip: Trip }): ReactN
       >
         <Row wrap justify="space-between">
           <Text weight="semibold">{dayAndTime(startOf(trip))}</Text>
-          <StatusBadge status={trip.status} />
+          <StatusBadge kind={trip.kind} status={trip.status} />
         </Row>
         <Fact
           icon={isLesson ? 'school-outline' : 'car-outline'}

@@ -12,11 +12,11 @@ export function TripOutcome({ trip }: { trip: Trip }): ReactNode {
   const { dayAndTime } = useFormats();
   const me = useMe();
   const { status, side, expiresAt, endCause, cancelledBy, cancelReason } = trip;
-  if (status === 'requested' && expiresAt) {
+  if (status === 'requested' && side === 'customer' && expiresAt) {
     return (
       <Callout
         icon="hourglass-outline"
-        message={t(`trips.answerBy.${side}`, { time: dayAndTime(expiresAt) })}
+        message={t('trips.awaitingAnswer', { time: dayAndTime(expiresAt) })}
       />
     );
   }

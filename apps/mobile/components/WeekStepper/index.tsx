@@ -6,6 +6,7 @@ import { Row } from '@/components/Layout';
 import { Heading } from '@/components/Text';
 import { DAY_AND_MONTH } from '@/constants/dateParts';
 import { useFormats } from '@/hooks/useFormats';
+import { useToday } from '@/hooks/useToday';
 
 interface WeekStepperProps {
   monday: LocalDate;
@@ -18,8 +19,10 @@ interface WeekStepperProps {
 export function WeekStepper({ monday, onChange, first, last }: WeekStepperProps): ReactNode {
   const { t } = useTranslation();
   const { date } = useFormats();
+  const sunday = addDays(monday, 6);
+  const isThisYear = sunday.slice(0, 4) === useToday().slice(0, 4);
   return (
-    <Row>
+    <Row gap={0}>
       <GlyphButton
         icon="chevron-back"
         label={t('common.previousWeek')}
@@ -27,7 +30,7 @@ export function WeekStepper({ monday, onChange, first, last }: WeekStepperProps)
         onPress={() => onChange(addWeeks(monday, -1))}
       />
       <Heading centred grow size="body" aria-live="polite">
-        {date(monday, DAY_AND_MONTH)} – {date(sundayOf(monday))}
+        {date(monday, DAY_AND_MONTH)} – {date(sunday, isThisYear ? DAY_AND_MONTH : undefined)}
       </Heading>
       <GlyphButton
         icon="chevron-forward"

@@ -51,7 +51,6 @@ export const booking = {
   endAtPickup: 'End at the pickup instead',
   note: 'Note for the instructor (optional)',
   noteExample: 'Blue door, by the bus stop',
-  cashOnly: 'Cash only',
   payAfter: 'Pay the instructor at the end of the lesson.',
   changeRule:
     'You can reschedule or cancel until {{count}} hours before. After that, cancelling needs a reason.',

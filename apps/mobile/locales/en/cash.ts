@@ -7,7 +7,6 @@ export const cash = {
   quietWeek: 'No completed trips in this week.',
   unsettled: 'Still to settle',
   allSettled: 'Nobody owes you anything.',
-  deletedCustomer: 'Deleted account',
   markPaid: 'Mark paid',
   record: 'Record cash',
   recordTitle: 'All the cash for this trip',

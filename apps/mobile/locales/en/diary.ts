@@ -21,8 +21,6 @@ export const diary = {
   },
   requests: {
     answerBy: 'Answer by {{deadline}}',
-    accept: 'Accept',
-    decline: 'Decline',
     declineTitle: 'Decline this request?',
     declineHelp: 'The learner is told, and the time is open again.',
     declineConfirm: 'Decline request',

@@ -7,7 +7,6 @@ export const job = {
     withCustomer: 'Map of this job, showing where the customer is waiting',
     run: "Map of today's stops",
   },
-  pickup: 'Pickup',
   dropOff: 'Drop-off',
   presence: {
     label: 'Availability',
@@ -39,8 +38,6 @@ export const job = {
     secondsLeft_other: '{{count}} seconds left',
     away: '{{distance}} to pickup',
     ride: '{{distance}} ride, {{time}}',
-    accept: 'Accept',
-    decline: 'Decline',
   },
   step: {
     arriving: 'Set off',
@@ -52,7 +49,6 @@ export const job = {
   },
   navigate: 'Navigate',
   noNavigationApp: 'This device has no navigation app to open.',
-  call: 'Call',
   estimate: 'About {{amount}}',
   waiting: 'Waiting {{time}}',
   timeLeft: '{{count}} min left',

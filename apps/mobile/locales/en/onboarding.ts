@@ -1,7 +1,7 @@
 export const onboarding = {
   title: 'Your application',
   step: 'Step {{number}} of {{total}}',
-  incomplete: 'Mend the parts marked above to continue.',
+  incomplete: 'Fix the parts marked above to continue.',
   nothingNew: 'Saved. Nothing here needs a new review.',
   previous: 'Previous',
   send: 'Send for review',
@@ -42,7 +42,7 @@ export const onboarding = {
     certificateNo: 'Certificate number',
     certificateExpires: 'Certificate expiry date',
     insuranceExpires: 'Insurance expiry date',
-    transmission: 'Transmission',
+    transmission: 'Gearbox',
     make: 'Make',
     model: 'Model',
     colour: 'Colour',
@@ -63,7 +63,6 @@ export const onboarding = {
     missing: 'Add a photo first.',
     unreadable: 'We could not open that as a photo. Try a JPEG, PNG or WebP.',
     cameraDenied: 'The camera is off for this app. Allow it in the settings, or choose a photo.',
-    settings: 'Open settings',
   },
   badge: {
     pending: 'In review',
@@ -92,7 +91,7 @@ export const onboarding = {
     },
     rejected: {
       title: 'Your application needs changes',
-      message: 'Read what to mend, then send it again.',
+      message: 'Read what to fix, then send it again.',
     },
     withdrawn: {
       title: 'Your verification was withdrawn',
@@ -114,10 +113,10 @@ export const onboarding = {
   newName:
     'You have changed your name. For customers to see it, open "Name and portrait" and send it for review.',
   notApplied: 'You have not applied to drive or teach yet.',
-  toMend: 'What to mend',
+  toMend: 'What to fix',
   checked: 'What we checked',
   sent: 'What you sent',
-  mend: 'Mend and send again',
+  mend: 'Fix and send again',
   renew: 'Renew now',
   setHours: 'Set your hours while you wait',
   toDashboard: 'Go to the Dashboard',

@@ -1,5 +1,4 @@
 export const operator = {
-  deletedAccount: 'Deleted account',
   queue: {
     title: 'Queue',
     empty: 'Nobody is waiting. New applications appear here, oldest first.',
@@ -74,7 +73,7 @@ export const operator = {
     rejected: {
       action: 'Reject',
       question: 'Reject this application?',
-      effect: '{{name}} will read your reason, so say what to mend.',
+      effect: '{{name}} will read your reason, so say what to fix.',
       done: 'Rejected. {{name}} has been told why.',
     },
     withdrawn: {

@@ -31,7 +31,6 @@ export const ride = {
   },
   drive:
     'About {{minutes}} min · {{km, number(maximumFractionDigits: 1)}} km · fares are estimates',
-  cashOnly: 'Cash only',
   vehicleType: 'Vehicle type',
   customRequest: 'What do you need? (optional)',
   customRequestHint: 'Drivers read this before they accept.',

@@ -32,7 +32,6 @@ export const shell = {
       driver: 'Switch to driving',
       instructor: 'Switch to teaching',
     },
-    pickups: 'Pickup preferences',
     apply: 'Drive or teach with us',
     standing: 'My verification',
     weeklyHours: 'Weekly hours',

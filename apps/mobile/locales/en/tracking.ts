@@ -35,7 +35,6 @@ export const tracking = {
   minutesTo: { arrival: '{{count}} min away', end: '{{count}} min left' },
   unit: { arrival: 'min', end: 'min left' },
   searchProgress: 'Time spent searching',
-  call: 'Call',
   cannotDial: 'This device cannot make calls. The number is {{phone}}.',
   seeMe: {
     ride: 'Let my driver see me until pickup',

@@ -4,8 +4,6 @@ export const trips = {
   upcoming: 'Upcoming',
   past: 'Past',
   none: { upcoming: 'No bookings coming up.', past: 'Finished trips will be listed here.' },
-  findInstructor: 'Find an instructor',
-  requestRide: 'Request a ride',
   lessonOf: '{{count}} min lesson',
   cash: {
     due: '{{amount}} cash',
@@ -31,13 +29,8 @@ export const trips = {
   },
   pickup: 'Pickup',
   note: 'Note',
-  deletedAccount: 'Deleted account',
-  call: 'Call',
   booking: 'Booking',
-  answerBy: {
-    customer: 'The instructor has until {{time}} to accept. We will tell you either way.',
-    provider: 'Answer by {{time}}, or the request is declined.',
-  },
+  awaitingAnswer: 'The instructor has until {{time}} to accept. We will tell you either way.',
   endedBy: { me: 'You cancelled this.', other: '{{name}} cancelled this.' },
   reasonGiven: 'Reason: {{reason}}',
   cause: {
@@ -53,6 +46,5 @@ export const trips = {
   move: 'Reschedule',
   changePickup: 'Change pickup or note',
   tooLateToMove: 'A lesson can be rescheduled until {{count}} hours before it starts.',
-  cancel: { lesson: 'Cancel lesson', ride: 'Cancel ride' },
   bookAgain: 'Book again',
 };

@@ -16,7 +16,7 @@ export const booking: typeof en.booking = {
     apply: 'Aplicar',
     clearAll: 'Quitar filtros',
   },
-  sort: { soonest: 'Más pronto', price: 'Más barato', rating: 'Mejor valorado' },
+  sort: { soonest: 'Libre antes', price: 'Más barato', rating: 'Mejor valorado' },
   none: {
     matching: 'Ningún instructor cumple estos filtros.',
     covering: 'Ningún instructor cubre aún esta recogida. Prueba con otro lugar.',
@@ -58,13 +58,12 @@ export const booking: typeof en.booking = {
   endAtPickup: 'Terminar donde empieza',
   note: 'Nota al instructor (opcional)',
   noteExample: 'Puerta azul, junto a la parada',
-  cashOnly: 'Solo efectivo',
   payAfter: 'Paga al instructor al terminar la clase.',
   changeRule:
     'Puedes cambiar la hora o cancelar hasta {{count}} horas antes. Después, para cancelar hace falta un motivo.',
   mustAcceptAgain: 'El instructor debe aceptar la nueva hora, y la actual queda libre.',
   unreachable: 'Al instructor no le da tiempo a desplazarse a ese lugar el {{time}}.',
-  notFree: 'El {{time}} no está libre.',
+  notFree: 'No hay hueco el {{time}}.',
   nearest: 'Estos son los huecos más próximos.',
   noneNear: 'No hay más huecos esa semana.',
   allTimes: 'Ver todas las horas',

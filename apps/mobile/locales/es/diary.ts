@@ -22,9 +22,7 @@ export const diary: typeof en.diary = {
     remove: 'Ahí no quedan horas libres que quitar.',
   },
   requests: {
-    answerBy: 'Responde antes del {{deadline}}',
-    accept: 'Aceptar',
-    decline: 'Rechazar',
+    answerBy: 'Plazo para responder: {{deadline}}',
     declineTitle: '¿Rechazar esta solicitud?',
     declineHelp: 'Avisaremos al alumno y la hora volverá a quedar libre.',
     declineConfirm: 'Rechazar solicitud',

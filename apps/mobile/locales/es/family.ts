@@ -45,7 +45,7 @@ export const family: typeof en.family = {
       '{{name}} dejará de verte al instante. Para volver a compartir, hará falta otra invitación.',
   },
   leave: {
-    action: 'Salir',
+    action: 'Dejar de seguir',
     title: '¿Dejar de seguir?',
     message: 'No verás a {{name}} a menos que vuelva a invitarte.',
   },
@@ -53,19 +53,19 @@ export const family: typeof en.family = {
     action: 'Compartir',
     title: 'Compartir este viaje',
     intro:
-      'Quien actives aquí verá tu ubicación, el coche y su matrícula hasta que termine el viaje.',
+      'Las personas que actives aquí verán tu ubicación, el coche y su matrícula hasta que termine el viaje.',
     nobody: 'Primero invita a alguien en Familia. Cuando acepte, podrá seguir este viaje.',
     manage: 'Abrir Familia',
   },
   map: {
     open: 'Ver mapa',
-    label: 'Mapa de su posición y su viaje',
+    label: 'Mapa de su ubicación y su viaje',
     on: 'Compartiendo',
     paused: 'Ubicación en pausa',
     pausedHelp: 'El mapa volverá solo cuando comparta de nuevo.',
-    waiting: 'Esperando a que su teléfono envíe una posición.',
-    source: { phone: 'Posición de su teléfono', car: 'Posición del coche' },
-    noTrip: 'No está de viaje',
+    waiting: 'Esperando a que su teléfono envíe una ubicación.',
+    source: { phone: 'Ubicación de su teléfono', car: 'Ubicación del coche' },
+    noTrip: 'Sin viaje en curso',
     ended: 'Esta ubicación ya no se comparte contigo.',
   },
 };

@@ -67,7 +67,6 @@ export const onboarding: typeof en.onboarding = {
     missing: 'Añade primero una foto.',
     unreadable: 'No hemos podido abrirlo como foto. Prueba con un JPEG, PNG o WebP.',
     cameraDenied: 'La app no tiene acceso a la cámara. Permítelo en los ajustes o elige una foto.',
-    settings: 'Abrir los ajustes',
   },
   badge: {
     pending: 'En revisión',
@@ -93,7 +92,7 @@ export const onboarding: typeof en.onboarding = {
     },
     lapsed: {
       title: 'Tu {{document}} ha caducado',
-      message: 'No puedes conectarte ni recibir reservas hasta que verifiquemos uno nuevo.',
+      message: 'No puedes activarte ni recibir reservas hasta que verifiquemos uno nuevo.',
     },
     rejected: {
       title: 'Tu solicitud necesita cambios',
@@ -101,7 +100,7 @@ export const onboarding: typeof en.onboarding = {
     },
     withdrawn: {
       title: 'Se ha retirado tu verificación',
-      message: 'No puedes conectarte ni recibir reservas hasta que te verifiquemos de nuevo.',
+      message: 'No puedes activarte ni recibir reservas hasta que te verifiquemos de nuevo.',
     },
   },
   validity: {

@@ -1,7 +1,6 @@
 import type * as en from '../en';
 
 export const operator: typeof en.operator = {
-  deletedAccount: 'Cuenta eliminada',
   queue: {
     title: 'Cola',
     empty: 'No hay nadie esperando. Las solicitudes aparecen aquí por orden de llegada.',
@@ -45,7 +44,7 @@ export const operator: typeof en.operator = {
     changes_other: '{{count}} cambios desde la última revisión',
     duplicates_one: '{{count}} duplicado',
     duplicates_other: '{{count}} duplicados',
-    objection: 'Motivo de la última negativa',
+    objection: 'Motivo del último rechazo',
     was: 'Antes: {{before}}',
     heldBy: '{{name}} ya tiene este dato verificado.',
     openOther: 'Abrir su ficha',
@@ -85,7 +84,7 @@ export const operator: typeof en.operator = {
       action: 'Retirar',
       question: '¿Retirar esta verificación?',
       effect:
-        '{{name}} se desconectará y leerá el motivo. Sus clases futuras se cancelan y avisamos a los alumnos. Un viaje en curso puede terminar.',
+        '{{name}} quedará inactivo y leerá el motivo. Sus clases futuras se cancelan y avisamos a los alumnos. Un viaje en curso puede terminar.',
       done: 'Has retirado la verificación de {{name}}.',
     },
     despiteDuplicate:

@@ -32,7 +32,6 @@ export const ride: typeof en.ride = {
     custom: 'Silla de ruedas, mascotas y más',
   },
   drive: '{{minutes}} min aprox. · {{km, number(maximumFractionDigits: 1)}} km · precios estimados',
-  cashOnly: 'Solo efectivo',
   vehicleType: 'Tipo de vehículo',
   customRequest: '¿Qué necesitas? (opcional)',
   customRequestHint: 'Los conductores lo leen antes de aceptar.',

@@ -68,7 +68,7 @@ export const settings: typeof en.settings = {
     location: {
       what: 'Tu ubicación',
       who: 'Tu familia, mientras la compartas. Tu conductor o instructor antes de la recogida, si lo permites. Si conduces o das clases: tu cliente, desde que sales hasta que termina el viaje.',
-      kept: 'Solo tu última posición, durante {{positionHours}} horas. No se guarda el recorrido.',
+      kept: 'Solo tu última ubicación, durante {{positionHours}} horas. No se guarda el recorrido.',
     },
     trips: {
       what: 'Viajes, notas, efectivo y valoraciones',

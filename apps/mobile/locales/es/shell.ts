@@ -29,11 +29,10 @@ export const shell: typeof en.shell = {
   },
   more: {
     switchTo: {
-      customer: 'Pasar a reservar',
-      driver: 'Pasar a conducir',
-      instructor: 'Pasar a enseñar',
+      customer: 'Cambiar a modo cliente',
+      driver: 'Cambiar a modo taxista',
+      instructor: 'Cambiar a modo instructor',
     },
-    pickups: 'Lugares de recogida',
     apply: 'Conduce o enseña con nosotros',
     standing: 'Mi verificación',
     weeklyHours: 'Horario semanal',

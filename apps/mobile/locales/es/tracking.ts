@@ -32,12 +32,11 @@ export const tracking: typeof en.tracking = {
     endsAt: 'Hora de fin: {{time}}',
     arrived: 'Comprueba la matrícula antes de subir.',
     noPosition: 'Esperando la ubicación del coche…',
-    no_driver: 'No debes nada. Inténtalo de nuevo o elige otro tipo de coche.',
+    no_driver: 'No debes nada. Inténtalo de nuevo o elige otra categoría de coche.',
   },
   minutesTo: { arrival: 'A {{count}} min', end: '{{count}} min para terminar' },
   unit: { arrival: 'min', end: 'min más' },
   searchProgress: 'Tiempo de búsqueda',
-  call: 'Llamar',
   cannotDial: 'Este dispositivo no puede llamar. El número es {{phone}}.',
   seeMe: {
     ride: 'Dejar que mi conductor me vea hasta la recogida',

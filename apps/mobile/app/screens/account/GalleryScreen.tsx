@@ -49,7 +49,7 @@ export function GalleryScreen(): ReactNode {
       <ChipChoice label="ChipChoice" {...choice} />
       <Row wrap>
         {RIDE_STATUSES.map((status) => (
-          <StatusBadge key={status} status={status} />
+          <StatusBadge key={status} kind="ride" status={status} />
         ))}
       </Row>
       <Callout signal="warning" message="Callout" />

@@ -17,12 +17,12 @@ export function BookingsScreen(): ReactNode {
           <Row wrap justify="center">
             <Button
               variant="outlined"
-              label={t('trips.findInstructor')}
+              label={t('ride.home.lesson')}
               onPress={() => navigate('Instructors')}
             />
             <Button
               variant="outlined"
-              label={t('trips.requestRide')}
+              label={t('ride.home.ride')}
               onPress={() => navigate('RideRequest')}
             />
           </Row>

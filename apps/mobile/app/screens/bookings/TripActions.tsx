@@ -37,7 +37,7 @@ export function TripActions({ trip }: { trip: Trip }): ReactNode {
         <Button
           online
           variant="quietDanger"
-          label={t(`trips.cancel.${trip.kind}`)}
+          label={t(`job.cancel.${trip.kind}.confirm`)}
           onPress={() => setCancelling(true)}
         />
       )}

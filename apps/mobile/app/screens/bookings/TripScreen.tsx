@@ -47,7 +47,7 @@ function Details({ trip }: { trip: Trip }): ReactNode {
               ? t('trips.lessonOf', { count: trip.durationMin })
               : `${t('common.tripKind.ride')} · ${t(`common.carClass.${trip.carClass}`)}`}
           </Text>
-          <StatusBadge status={trip.status} />
+          <StatusBadge kind={trip.kind} status={trip.status} />
         </Row>
         <CashLine trip={trip} />
       </Column>
@@ -69,7 +69,9 @@ function OtherSide({ trip }: { trip: Trip }): ReactNode {
   const neverHadOne =
     trip.kind === 'ride' && trip.side === 'customer' && trip.status !== 'completed';
   if (!other)
-    return neverHadOne ? null : <ListRow icon="person-outline" title={t('trips.deletedAccount')} />;
+    return neverHadOne ? null : (
+      <ListRow icon="person-outline" title={t('common.deletedAccount')} />
+    );
 
   const { name, phone } = other;
   return (
@@ -83,7 +85,7 @@ function OtherSide({ trip }: { trip: Trip }): ReactNode {
         <Button
           variant="outlined"
           icon="call-outline"
-          label={t('trips.call')}
+          label={t('common.call')}
           onPress={() => dial(phone)}
         />
       ) : null}

@@ -22,7 +22,7 @@ export function UnsettledCard({ entry }: { entry: CashEntry }): ReactNode {
   return (
     <Card>
       <Row wrap justify="space-between">
-        <Text weight="semibold">{entry.customerName ?? t('cash.deletedCustomer')}</Text>
+        <Text weight="semibold">{entry.customerName ?? t('common.deletedAccount')}</Text>
         {short > 0 ? (
           <Badge signal="warning" label={t('trips.cash.short', { amount: money(short) })} />
         ) : (

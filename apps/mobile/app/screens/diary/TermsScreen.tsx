@@ -1,7 +1,7 @@
 import { LESSON_DURATIONS } from '@dlt/domain/contract/lessons';
 import { providerTerms, type ProviderProfile } from '@dlt/domain/contract/providers';
 import { EVENING_FROM, lessonPrice } from '@dlt/domain/lessonPrices';
-import { amountAsTyped, typedAmount } from '@dlt/domain/typedAmount';
+import { typedAmount } from '@dlt/domain/typedAmount';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -46,9 +46,9 @@ export function TermsScreen(): ReactNode {
 function TermsForm({ title, provider }: { title: string; provider: ProviderProfile }): ReactNode {
   const { t } = useTranslation();
   const { currency } = useRegion();
-  const { money } = useFormats();
+  const { money, figure } = useFormats();
   const [changeTerms] = useChangeTermsMutation();
-  const asTyped = (price: number | null): string => (price ? amountAsTyped(price, currency) : '');
+  const asTyped = (price: number | null): string => (price ? figure(price) : '');
   const form = useValidatedForm(termsForm(currency), {
     hourlyPrice: asTyped(provider.hourlyPrice),
     peakHourlyPrice: asTyped(provider.peakHourlyPrice),

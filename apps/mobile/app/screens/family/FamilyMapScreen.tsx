@@ -73,7 +73,7 @@ function TripSummary({ position, trip }: Whereabouts): ReactNode {
     <>
       <Row wrap justify="space-between">
         <Heading>{t(trip ? `common.tripKind.${trip.kind}` : 'family.map.noTrip')}</Heading>
-        {trip && <StatusBadge status={trip.status} />}
+        {trip && <StatusBadge kind={trip.kind} status={trip.status} />}
       </Row>
       <Text size="small" tone="muted">
         {t(position ? `family.map.source.${position.source}` : 'family.map.waiting')}

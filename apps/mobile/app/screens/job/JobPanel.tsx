@@ -38,7 +38,9 @@ export function JobPanel({ trip }: { trip: Trip }): ReactNode {
       {UNDER_WAY.includes(trip.status) && <LocationHelp purpose="work" />}
       <Column gap={6}>
         <Row wrap justify="space-between">
-          <Heading size="title">{trip.customer?.name}</Heading>
+          <Heading size="title" numberOfLines={2}>
+            {trip.customer?.name}
+          </Heading>
           <Text weight="semibold">
             {trip.kind === 'ride'
               ? t('job.estimate', { amount: money(trip.fareEstimate) })
@@ -46,7 +48,7 @@ export function JobPanel({ trip }: { trip: Trip }): ReactNode {
           </Text>
         </Row>
         <Row wrap>
-          <StatusBadge status={trip.status} />
+          <StatusBadge kind={trip.kind} status={trip.status} />
           <JobClock trip={trip} />
         </Row>
       </Column>
@@ -106,7 +108,7 @@ function Contact({ place, phone }: { place: Place | null; phone?: string | null 
           grow
           variant="outlined"
           icon="call-outline"
-          label={t('job.call')}
+          label={t('common.call')}
           onPress={() => dial(phone)}
         />
       ) : null}

@@ -46,14 +46,14 @@ export function OfferSheet({ offer }: { offer: Offer }): ReactNode {
             grow
             online
             variant="outlined"
-            label={t('job.offer.decline')}
+            label={t('common.decline')}
             busy={declining.isLoading}
             onPress={decline}
           />
           <Button
             grow
             online
-            label={t('job.offer.accept')}
+            label={t('common.accept')}
             busy={accepting.isLoading}
             onPress={accept}
             style={{ flexGrow: 4 }}

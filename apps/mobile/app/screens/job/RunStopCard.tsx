@@ -46,7 +46,7 @@ export function RunStopCard({ stop, number }: { stop: RunStop; number: number })
             <Row wrap gap={4} justify="space-between">
               <Text weight="semibold">{`${time(stop.start)}–${time(stop.end)}`}</Text>
               {lesson ? (
-                <StatusBadge status={lesson.status} />
+                <StatusBadge kind="lesson" status={lesson.status} />
               ) : (
                 <Badge label={t('job.run.privateEntry')} />
               )}

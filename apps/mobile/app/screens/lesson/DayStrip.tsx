@@ -7,7 +7,7 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { WeekStepper } from '@/components/WeekStepper';
 import { LONG_DAY } from '@/constants/dateParts';
-import { colours, radii, textSizes } from '@/constants/theme';
+import { colours, radii } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
 import { useToday } from '@/hooks/useToday';
 
@@ -46,7 +46,7 @@ export function DayStrip({ day, isFree, onChange }: DayStripProps): ReactNode {
               onPress={() => onChange(date)}
               style={[styles.day, chosen && styles.chosen, date < today && styles.past]}
             >
-              <Text size="caption" tone={tone} allowFontScaling={false} style={styles.weekday}>
+              <Text size="caption" tone={tone} maxFontSizeMultiplier={1.3}>
                 {formats.date(date, { weekday: 'short' })}
               </Text>
               <Text weight={free ? 'bold' : 'regular'} tone={tone} maxFontSizeMultiplier={1.6}>
@@ -65,7 +65,6 @@ const styles = StyleSheet.create({
   // Seven thumb-sized days need the gutters of a 320 px screen.
   strip: { marginHorizontal: -10 },
   day: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: 8, borderRadius: radii.card },
-  weekday: { fontSize: textSizes.caption },
   chosen: { backgroundColor: colours.ink },
   past: { opacity: 0.4 },
   dot: { width: 6, height: 6, borderRadius: radii.pill },

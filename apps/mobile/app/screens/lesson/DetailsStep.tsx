@@ -86,7 +86,7 @@ function Summary({
         />
         <Rule />
         <Row wrap justify="space-between" style={{ paddingTop: 6 }}>
-          <Text weight="semibold">{t('booking.cashOnly')}</Text>
+          <Text weight="semibold">{t('common.cashOnly')}</Text>
           <Text size="title" weight="bold">
             {money(priceCash)}
           </Text>

@@ -7,6 +7,7 @@ import { Column, Row, Rule } from '@/components/Layout';
 import { Portrait } from '@/components/Portrait';
 import { RatingSummary } from '@/components/Stars';
 import { Text } from '@/components/Text';
+import { scalable } from '@/components/Text/scalable';
 import { useFormats } from '@/hooks/useFormats';
 
 export function InstructorSummary({ instructor }: { instructor: Instructor }): ReactNode {
@@ -16,9 +17,9 @@ export function InstructorSummary({ instructor }: { instructor: Instructor }): R
 
   return (
     <Column gap={10}>
-      <Row gap={12}>
+      <Row wrap gap={12} align="flex-start">
         <Portrait photoUrl={photoUrl} size={68} />
-        <Column gap={4} grow>
+        <Column gap={4} grow style={{ flexBasis: scalable(120) }}>
           <Text size="heading" weight="semibold">
             {name}
           </Text>

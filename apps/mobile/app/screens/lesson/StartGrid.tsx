@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/Layout';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { scalable } from '@/components/Text/scalable';
 import { colours, radii } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
 
@@ -62,7 +63,7 @@ export function StartGrid({ label, starts, chosen, onChoose, withDay }: StartGri
 
 const styles = StyleSheet.create({
   grid: { margin: -4 },
-  cell: { padding: 4 },
+  cell: { padding: 4, flexBasis: scalable(73) },
   start: {
     flexGrow: 1,
     alignItems: 'center',

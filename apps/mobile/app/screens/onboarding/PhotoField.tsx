@@ -91,7 +91,7 @@ export function PhotoField({ control, photo }: InApplication & { photo: PhotoKin
       {problem === 'cameraDenied' && (
         <Button
           variant="quiet"
-          label={t('onboarding.photo.settings')}
+          label={t('location.openSettings')}
           onPress={() => Linking.openSettings()}
         />
       )}

@@ -7,7 +7,8 @@ import {
   type ProviderProfile,
 } from '@dlt/domain/contract/providers';
 import { localDate } from '@dlt/domain/contract/values';
-import { amountAsTyped, typedAmount } from '@dlt/domain/typedAmount';
+import type { Formats } from '@dlt/domain/formats';
+import { typedAmount } from '@dlt/domain/typedAmount';
 import { validityOn } from '@dlt/domain/verification';
 import type { Control, DefaultValues } from 'react-hook-form';
 import { z } from 'zod';
@@ -45,7 +46,7 @@ export function typedApplication(
 }
 
 /** What a provider last sent, to mend or renew. */
-export function lastSent(provider: ProviderProfile, currency: string): Unfinished {
+export function lastSent(provider: ProviderProfile, { figure }: Formats): Unfinished {
   const { photos, ...sent } = provider.application?.credentials ?? provider;
   return {
     kind: provider.kind,
@@ -54,7 +55,7 @@ export function lastSent(provider: ProviderProfile, currency: string): Unfinishe
     certificateNo: sent.certificateNo ?? '',
     certificateExpires: sent.certificateExpires ?? '',
     insuranceExpires: sent.insuranceExpires,
-    hourlyPrice: provider.hourlyPrice ? amountAsTyped(provider.hourlyPrice, currency) : '',
+    hourlyPrice: provider.hourlyPrice ? figure(provider.hourlyPrice) : '',
     transmission: sent.transmission ?? undefined,
     vehicle: sent.vehicle,
     photos: Object.fromEntries(Object.entries(photos).filter(([, id]) => id !== null)),

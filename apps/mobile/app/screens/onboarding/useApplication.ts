@@ -2,6 +2,7 @@ import type { ApplicationForm, ProviderProfile } from '@dlt/domain/contract/prov
 import { useEffect, useEffectEvent, useState } from 'react';
 import { get, useWatch, type Path } from 'react-hook-form';
 import { useRegion } from '@/hooks/useAccount';
+import { useFormats } from '@/hooks/useFormats';
 import { useRemembered } from '@/hooks/useRemembered';
 import { useToday } from '@/hooks/useToday';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
@@ -39,9 +40,10 @@ export function useApplication(
   onSent: (provider: ProviderProfile) => void,
 ): ApplicationInProgress {
   const { currency } = useRegion();
+  const formats = useFormats();
   const [apply, { isLoading: sending }] = useApplyMutation();
   const [stored, store] = useRemembered<Draft>('application');
-  const untouched = provider ? lastSent(provider, currency) : BLANK;
+  const untouched = provider ? lastSent(provider, formats) : BLANK;
   const draft = stored && resumed(stored, untouched);
 
   const form = useValidatedForm(typedApplication(currency, useToday()), draft?.values ?? untouched);

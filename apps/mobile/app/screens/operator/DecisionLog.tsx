@@ -70,7 +70,7 @@ function DecisionEntry({
   const { t } = useTranslation();
   const formats = useFormats();
   const date = formats.date(dateAt(new Date(decidedAt), useRegion().timeZone));
-  const deleted = t('operator.deletedAccount');
+  const deleted = t('common.deletedAccount');
   return (
     <Entry
       providerId={providerId}

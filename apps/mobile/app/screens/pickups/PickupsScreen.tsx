@@ -75,7 +75,7 @@ function PickupCard({ pickup, onPress }: { pickup: SavedPickup; onPress: () => v
             </Text>
           ) : null}
         </Column>
-        <Icon name="pencil-outline" size={20} colour={colours.faint} />
+        <Icon name="create-outline" size={20} colour={colours.faint} />
       </Row>
     </Card>
   );

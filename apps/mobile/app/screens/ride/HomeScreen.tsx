@@ -32,7 +32,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen bleed title={t('shell.tabs.Home')}>
       <MapWithSheet map={<WhereIAm />}>
-        <Heading size="title" numberOfLines={2}>
+        <Heading size="title" numberOfLines={1}>
           {t('ride.home.greeting', { name })}
         </Heading>
         <NextBooking />

@@ -45,13 +45,13 @@ function BookingBanner({ trip }: { trip: Trip }): ReactNode {
       <Row gap={12}>
         <Icon name={isRide ? 'car-outline' : 'school-outline'} />
         <Column gap={4} grow>
-          <Text weight="semibold">
+          <Text weight="semibold" numberOfLines={2}>
             {name
               ? t(isRide ? 'ride.home.rideTo' : 'ride.home.lessonWith', { name })
               : t(`common.tripKind.${trip.kind}`)}
           </Text>
           <Row wrap>
-            <StatusBadge status={trip.status} />
+            <StatusBadge kind={trip.kind} status={trip.status} />
             <Text size="small" tone="muted">
               {isActive ? t('ride.home.follow') : dayAndTime(startOf(trip))}
             </Text>

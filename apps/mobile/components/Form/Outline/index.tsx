@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { scalable } from '@/components/Text/scalable';
+import { fontLength, scalable } from '@/components/Text/scalable';
 import { colours, fonts, radii, textSizes } from '@/constants/theme';
 
 export interface Labelled {
@@ -25,7 +25,7 @@ export const entryStyle = {
   padding: 12,
   color: colours.ink,
   fontFamily: fonts.regular,
-  fontSize: scalable(textSizes.body),
+  fontSize: fontLength(textSizes.body),
   outlineWidth: 0,
   outlineStyle: 'solid',
 } as const;
@@ -81,7 +81,7 @@ export function FieldMessage({ hint, error }: Omit<Labelled, 'label'>): ReactNod
 }
 
 const styles = StyleSheet.create({
-  field: { marginTop: 4 },
+  field: { marginTop: scalable(4) },
   box: { minHeight: 48, flexDirection: 'row', alignItems: 'stretch' },
   border: { borderRadius: radii.field, pointerEvents: 'none' },
   label: {

@@ -36,14 +36,14 @@ export const unpayablePrice = (field: string): Refusal =>
 export const notVerified = (): Refusal =>
   new Refusal(403, 'not_verified', {
     en: 'You can go online once your application is verified.',
-    es: 'Podrás conectarte cuando tu solicitud esté verificada.',
+    es: 'Podrás activarte cuando tu solicitud esté verificada.',
   });
 
 export const cannotWorkLapsed = (region: Region, lapsed: Expiry): Refusal =>
   new Refusal(
     409,
     'document_expired',
-    lapseText(region, lapsed, { en: 'Renew it to go online.', es: 'Renuévalo para conectarte.' }),
+    lapseText(region, lapsed, { en: 'Renew it to go online.', es: 'Renuévalo para activarte.' }),
   );
 
 export const ownApplication = (): Refusal =>
@@ -57,7 +57,7 @@ export const reasonMissing = (): Refusal =>
     422,
     'reason_required',
     {
-      en: 'Give a reason, so that they know what to mend.',
+      en: 'Give a reason, so that they know what to fix.',
       es: 'Indica un motivo, para que sepa qué corregir.',
     },
     { field: 'reason' },

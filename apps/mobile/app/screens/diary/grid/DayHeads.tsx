@@ -21,7 +21,7 @@ export function DayHeads({ days, onChoose }: DayHeadsProps): ReactNode {
   const formats = useFormats();
   const today = useToday();
   return (
-    <View style={styles.heads}>
+    <View testID="week-heads" style={styles.heads}>
       {days.map(({ date, off }) => (
         <Tappable
           key={date}

@@ -25,7 +25,7 @@ export function WeekGrid({ days }: { days: Day[] }): ReactNode {
     strokeBetween(first, last, step, { days, shown });
 
   return (
-    <View style={styles.row}>
+    <View testID="week-grid" style={styles.row}>
       <HourLabels shown={shown} />
       <View style={styles.column}>
         <Layer days={days} draw={(day) => <Ground day={day} now={now} shown={shown} />} />

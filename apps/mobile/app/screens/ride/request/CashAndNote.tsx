@@ -21,7 +21,7 @@ export function CashAndNote({ draft }: { draft: RideDraft }): ReactNode {
     <Row wrap style={{ marginVertical: -6 }}>
       <Icon name="cash-outline" size={20} />
       <Text size="small" weight="medium">
-        {t('ride.cashOnly')}
+        {t('common.cashOnly')}
       </Text>
       <Tappable
         aria-label={written ? `${t('ride.note')}: ${written}` : undefined}

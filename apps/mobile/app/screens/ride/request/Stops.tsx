@@ -45,7 +45,7 @@ export function Stops({
                   {shown}
                 </Text>
                 <Icon
-                  name={place ? 'pencil-outline' : 'search-outline'}
+                  name={place ? 'create-outline' : 'search-outline'}
                   size={18}
                   colour={colours.faint}
                 />

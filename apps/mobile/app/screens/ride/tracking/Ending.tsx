@@ -47,7 +47,7 @@ export function Ending({ trip }: { trip: Trip }): ReactNode {
         <Heading centred size="display" aria-live="polite">
           {t(`tracking.headline.${stageOf(trip)}`)}
         </Heading>
-        <StatusBadge status={status} />
+        <StatusBadge kind={trip.kind} status={status} />
         {unserved && (
           <Text centred tone="muted">
             {t('tracking.detail.no_driver')}

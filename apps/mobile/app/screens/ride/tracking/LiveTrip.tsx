@@ -85,7 +85,7 @@ function Actions({ trip }: { trip: Trip }): ReactNode {
         <Button
           grow
           icon="call-outline"
-          label={t('tracking.call')}
+          label={t('common.call')}
           onPress={() => dial(phone)}
           {...fit}
         />

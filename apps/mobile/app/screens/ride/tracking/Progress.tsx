@@ -70,7 +70,7 @@ export function Progress({ trip }: { trip: Trip }): ReactNode {
             {t(`tracking.headline.${stageOf(trip)}`)}
           </Heading>
           <Row wrap gap={6}>
-            <StatusBadge status={status} />
+            <StatusBadge kind={trip.kind} status={status} />
             <Text size="small" tone="muted">
               {detail}
             </Text>
