@@ -1,10 +1,9 @@
 import { SECOND } from '@dlt/domain/time';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MY_BOOKINGS, MY_JOBS, pass, phone, server } from '@/test/pocket';
 import * as Location from 'expo-location';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { askForLocation } from '@/device/location/access';
-import { Linking } from 'react-native';
 import { LocationHelp } from '@/components/LocationHelp';
 import { LocationSharing } from './LocationSharing';
 
@@ -116,6 +115,7 @@ if (Platform.OS === 'android')
     });
 
     test("asking for it brings up the system's own switch", async () => {
+      Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
       Location.enableNetworkProviderAsync.mockImplementationOnce(switchOn);
       expect(await act(askForLocation)).toBe('always');
     });

@@ -16,6 +16,10 @@ const SIGNALS: Partial<Record<TripStatus, Signal>> = {
 
 export function StatusBadge({ kind, status }: { kind: TripKind; status: TripStatus }): ReactNode {
   const { t } = useTranslation();
-  const label = t(`common.status.${status}`, { context: kind });
+  // In Spanish these two agree with the kind of trip.
+  const label =
+    status === 'completed' || status === 'cancelled'
+      ? t(`common.status.${status}`, { context: kind })
+      : t(`common.status.${status}`);
   return <Badge label={label} signal={SIGNALS[status] ?? 'accent'} />;
 }

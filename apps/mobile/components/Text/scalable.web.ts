@@ -6,4 +6,5 @@ export function scalable(size: number, greatestScale?: number | null): number {
     : scaled) as unknown as number;
 }
 
+/** @alias */
 export const fontLength: typeof scalable = scalable;

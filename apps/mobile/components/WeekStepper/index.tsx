@@ -19,7 +19,7 @@ interface WeekStepperProps {
 export function WeekStepper({ monday, onChange, first, last }: WeekStepperProps): ReactNode {
   const { t } = useTranslation();
   const { date } = useFormats();
-  const sunday = addDays(monday, 6);
+  const sunday = sundayOf(monday);
   const isThisYear = sunday.slice(0, 4) === useToday().slice(0, 4);
   return (
     <Row gap={0}>

@@ -103,6 +103,7 @@ export function inputsFor(scene, { origin, identity }) {
 
     inviteFamily: { body: { invitePhone: '07700 900998' } },
     acceptInvitation: { ...idOf(invitation), body: { code: invitation.code } },
+    dismissInvitation: idOf(invitation),
     setSharing: { params: link.params, body: { sharing: true, tripId: lesson.id } },
     endFamilyLink: { params: link.params },
     getFamilyLocation: { params: link.params },

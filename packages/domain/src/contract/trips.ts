@@ -145,7 +145,7 @@ const statusChange = z.object({
     .optional()
     .describe("The lesson's time as it was shown; 409 if the learner has moved it since"),
 });
-export type StatusChange = z.output<typeof statusChange>;
+export type StatusChange = z.input<typeof statusChange>;
 
 export const tripUnderWay = z.object({
   id,

@@ -55,7 +55,7 @@ function TripEntry({
   return (
     <Entry
       title={people}
-      subtitle={`${t(`common.tripKind.${kind}`)} · ${t(`common.status.${status}`, { context: kind })}`}
+      subtitle={`${t(`common.tripKind.${kind}`)} · ${t(`common.status.${status}`)}`}
       detail={t('operator.trips.due', { when: formats.dayAndTime(expectedEnd) })}
     >
       <Row wrap gap={12} style={{ flexShrink: 1 }}>

@@ -1,4 +1,4 @@
-import { and, eq, inArray, like, or } from 'drizzle-orm';
+import { eq, inArray, like, or } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { accounts, replays, users } from '../../db/schema/accounts';
 import { familyLinks } from '../../db/schema/family';

@@ -1,9 +1,10 @@
-import { NO_SHOW, type Side, type StatusChange } from '@dlt/domain/contract/trips';
+import { NO_SHOW, type Side, type tripEndpoints } from '@dlt/domain/contract/trips';
 import { noShowFrom } from '@dlt/domain/jobTimes';
 import { cancelNeedsReason, everMoves, mayMove } from '@dlt/domain/lifecycle';
 import { roundMoney } from '@dlt/domain/money';
 import { ABOARD, BEFORE_PICKUP } from '@dlt/domain/statuses';
 import { between, MINUTE } from '@dlt/domain/time';
+import type { z } from 'zod';
 import type { TripRow } from '../../db/schema/trips';
 import type { Actor } from '../../http/gate';
 import { found, Refusal, wrongRole } from '../../http/refusal';
@@ -23,6 +24,8 @@ import {
   wrongStatus,
 } from './refusals';
 import { sideOf, tripView, type TripView } from './view';
+
+type StatusChange = z.output<typeof tripEndpoints.changeStatus.body>;
 
 const SEARCH_AGAIN: TripChange = {
   status: 'searching',
