@@ -1,4 +1,4 @@
-import { startServer } from '../apps/server/test/processes';
+import { startBuiltServer } from '../apps/server/test/processes';
 import { expect, test } from './support/fixtures';
 import { tap } from './support/gestures';
 import { searchFor } from './support/riding';
@@ -8,7 +8,7 @@ const FAR_AWAY = { lat: 40.42, lon: -3.7 };
 
 const inTheDemo = test.extend({
   town: async ({}, use, testInfo) => {
-    const server = await startServer('demo', '--database', testInfo.outputPath('database'));
+    const server = await startBuiltServer('demo', '--database', testInfo.outputPath('database'));
     await use(await Town.on(server));
     expect(await server.stop()).toMatchObject({ code: 0 });
   },

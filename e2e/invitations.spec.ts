@@ -1,6 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { tap } from './support/gestures';
-import { button, sees } from './support/riding';
+import { button, sees, tap } from './support/gestures';
 
 test('an invitee dismisses an invitation, and its owner sees when guessers have locked it', async ({
   town,

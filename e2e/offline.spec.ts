@@ -1,8 +1,8 @@
 import { fillInLesson } from './support/booking';
 import { expect, test } from './support/fixtures';
-import { openTab, tap } from './support/gestures';
+import { button, openTab, sees, tap } from './support/gestures';
 import { rideAfter } from './support/jobs';
-import { button, carSlant, searchFor, sees } from './support/riding';
+import { carSlant, searchFor } from './support/riding';
 
 const stored = (page) => page.evaluate(() => ({ ...localStorage, ...sessionStorage }));
 

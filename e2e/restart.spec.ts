@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { SECOND } from '@dlt/domain/time';
-import { startServer } from '../apps/server/test/processes';
+import { startBuiltServer } from '../apps/server/test/processes';
 import { test as base, expect, OPENING_TIME } from './support/fixtures';
 import { sees } from './support/gestures';
 import { rideAfter } from './support/jobs';
@@ -13,7 +13,7 @@ const test = base.extend({
   town: async ({}, use) => {
     const folder = await mkdtemp(join(tmpdir(), 'restart-'));
     const start = (...more) =>
-      startServer('stand-in', '--empty', '--now', OPENING_TIME, '--database', folder, ...more);
+      startBuiltServer('stand-in', '--empty', '--now', OPENING_TIME, '--database', folder, ...more);
     let server = await start();
     await use(
       Object.assign(await Town.on(server), {

@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { startServer } from '../../apps/server/test/processes';
+import { startBuiltServer } from '../../apps/server/test/processes';
 import { Town } from './town';
 
 /** A Monday in winter, when the sample town's clocks show UTC. */
@@ -7,7 +7,7 @@ export const OPENING_TIME = '2027-01-11T06:00:00Z';
 
 export const test = base.extend({
   town: async ({}, use) => {
-    const server = await startServer('stand-in', '--empty', '--now', OPENING_TIME);
+    const server = await startBuiltServer('stand-in', '--empty', '--now', OPENING_TIME);
     await use(await Town.on(server));
     await server.stop();
   },

@@ -3,8 +3,9 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { createClient } from '@dlt/domain/contract/client';
 
-const MAIN = fileURLToPath(new URL('../src/cli/main.ts', import.meta.url));
-const FROM_SOURCE = [process.execPath, '--import', 'tsx', MAIN];
+const pathTo = (file) => fileURLToPath(new URL(file, import.meta.url));
+const FROM_SOURCE = [process.execPath, '--import', 'tsx', pathTo('../src/cli/main.ts')];
+const AS_BUILT = [process.execPath, pathTo('../dist/main.js')];
 
 function launch([program, ...args], options) {
   const child = spawn(program, args.map(String), options);
@@ -78,6 +79,11 @@ export async function startProgram(commandLine, options) {
   return new ServerProcess(url, launched);
 }
 
-/** Runs `demo`, `serve` or `stand-in` from source on a free port. */
-export const startServer = (command, ...args) =>
-  startProgram([...FROM_SOURCE, command, '--port', 0, ...args]);
+const onAFreePort =
+  (program) =>
+  (command, ...args) =>
+    startProgram([...program, command, '--port', 0, ...args]);
+
+/** These run `demo`, `serve` or `stand-in`. */
+export const startServer = onAFreePort(FROM_SOURCE);
+export const startBuiltServer = onAFreePort(AS_BUILT);

@@ -16,7 +16,7 @@ import { CAR_CLASSES, CUSTOM_TYPES, vehicle } from './vehicles';
 
 export const tripKind = z.enum(['lesson', 'ride']);
 
-const LESSON_STATUSES = [
+export const LESSON_STATUSES = [
   'requested',
   'confirmed',
   'en_route',

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { contentsOf } from '../../../test/contents';
 import { log } from '../../../test/database';
@@ -11,6 +11,7 @@ import { lessonAt, rideAt } from '../../../test/jobs';
 import { withFolder } from '../../../test/folder';
 import { test as base } from '../../../test/town';
 import { visitDatabase } from '../open';
+import { notifications } from '../schema/notifications';
 import { uploads } from '../schema/providers';
 import { backUp } from './backUp';
 import { restore } from './restore';
@@ -24,6 +25,10 @@ const test = base.extend({
     await town.ctx.db
       .insert(uploads)
       .values({ ownerId: id, jpeg: randomBytes(300_000), createdAt: town.now() });
+    // A notification's row changes once more, when it has been sent.
+    await expect
+      .poll(() => town.ctx.db.$count(notifications, isNotNull(notifications.retryAt)))
+      .toBe(0);
 
     const file = join(folder, 'town.backup');
     await database.onOneConnection((db) => backUp(db, file));
