@@ -40,7 +40,7 @@ test('an instructor goes from applying to accepting a moved lesson', async ({ to
 
     await fillIn(page, { Make: 'Ford', Model: 'Fiesta', Colour: 'Red', Plate: 'cy19kxb' });
     await select(page, /^Class/, 'Economy');
-    await select(page, /^Transmission/, 'Manual');
+    await select(page, /^Gearbox/, 'Manual');
     await addPhotoAndContinue(page);
     await tap(page, 'Send for review');
     await sees(page, 'Waiting for review');

@@ -53,7 +53,7 @@ export const toursIn = (t) => ({
       { path: 'profile', shows: t.shell.profile.intro },
       {
         path: 'settings',
-        shows: t.settings.pickupCode.detail,
+        shows: t.settings.deletion.action,
         sheets: [t.settings.language, t.settings.signOut.action, t.settings.deletion.action],
       },
       { path: 'privacy', shows: t.settings.privacy.intro },

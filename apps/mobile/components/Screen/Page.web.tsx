@@ -18,27 +18,27 @@ export function Page({ title, ...props }: PageProps): ReactNode {
     [navigation],
   );
   const inFront = useSyncExternalStore(watch, () => navigation?.isFocused() ?? true);
-  const page = useRef<HTMLElement>(null);
+  // Not the page itself, because a swipe ends when something around it loses the focus.
+  const top = useRef<HTMLElement>(null);
   const lastUsed = useRef<HTMLElement>(null);
 
   useEffect(() => {
-    if (!page.current?.closest('[aria-modal]')) navigation?.setOptions({ title });
+    if (!top.current?.closest('[aria-modal]')) navigation?.setOptions({ title });
   }, [navigation, title]);
   useEffect(() => {
     if (!inFront) return;
-    const target = lastUsed.current?.isConnected ? lastUsed.current : page.current;
+    const target = lastUsed.current?.isConnected ? lastUsed.current : top.current;
     target?.focus({ preventScroll: true });
   }, [inFront]);
 
   return (
     <main
-      ref={page}
       aria-label={title}
-      tabIndex={-1}
       inert={!inFront}
       onFocus={({ target }) => (lastUsed.current = target)}
       style={FILL}
     >
+      <span ref={top} tabIndex={-1} style={{ outline: 'none' }} />
       <View {...props} />
     </main>
   );
@@ -49,5 +49,4 @@ const FILL = {
   inset: 0,
   display: 'flex',
   justifyContent: 'center',
-  outline: 'none',
 } as const;
