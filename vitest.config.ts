@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export const common = {
@@ -16,6 +17,7 @@ const FAULTS = 'apps/server/test/faults/*.test.ts';
 export default defineConfig({
   test: {
     ...common,
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       { name: 'domain', include: ['packages/domain/src/**/*.test.ts'] },
       {

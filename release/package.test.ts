@@ -1,7 +1,7 @@
 import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
-import { demoIdentityToken } from '../apps/server/test/demoSignIn';
+import { demoSession } from '../apps/server/test/demoSignIn';
 import { test } from '../apps/server/test/machine';
 import { startProgram } from '../apps/server/test/processes';
 import { Town } from '../e2e/support/town';
@@ -9,13 +9,8 @@ import { fromRoot } from '../scripts/shell.js';
 import { run } from './run';
 
 /** A town whose people sign in through the demo's page, as it has no stand-in routes. */
-async function demoTown(server) {
-  const town = await Town.at(server.url);
-  const send = town.request.bind(town);
-  town.request = (request, token) =>
-    request.url === '/stand-in/identity' ? demoIdentityToken(server, 'new') : send(request, token);
-  return town;
-}
+const demoTown = (server) =>
+  Town.on(Object.assign(server, { signIn: () => demoSession(server, 'new') }));
 
 test('the packed file installs without Expo, serves the app and completes a ride', async ({
   folder,

@@ -41,7 +41,7 @@ export async function chooseAccount(origin, choice, query = {}) {
   };
 }
 
-export async function demoIdentityToken(server, choice) {
+async function demoIdentityToken(server, choice) {
   const { grant } = await chooseAccount(server.url, choice);
   return server.client().redeemCode({ body: grant });
 }

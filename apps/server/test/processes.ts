@@ -4,8 +4,10 @@ import { fileURLToPath } from 'node:url';
 import { createClient } from '@dlt/domain/contract/client';
 
 const pathTo = (file) => fileURLToPath(new URL(file, import.meta.url));
-const FROM_SOURCE = [process.execPath, '--import', 'tsx', pathTo('../src/cli/main.ts')];
-const AS_BUILT = [process.execPath, pathTo('../dist/main.js')];
+// Optimising the embedded database's WebAssembly costs a short-lived process more than it gains.
+const NODE = [process.execPath, '--liftoff-only'];
+const FROM_SOURCE = [...NODE, '--import', 'tsx', pathTo('../src/cli/main.ts')];
+const AS_BUILT = [...NODE, pathTo('../dist/main.js')];
 
 function launch([program, ...args], options) {
   const child = spawn(program, args.map(String), options);
