@@ -7,6 +7,7 @@ import type { Context } from '../runtime/context';
 import { aboutRoutes } from './aboutRoutes';
 import { screenCallers } from './callers';
 import { errorSender } from './errors';
+import { readJsonBodies } from './jsonBody';
 import { mountRoute } from './mountRoute';
 import { notFound } from './refusal';
 import type { Route } from './route';
@@ -15,16 +16,6 @@ import { WaitingRoom } from './waitingRoom';
 
 const MAX_JSON_BYTES = 32 * 1024;
 const MAX_TIME_TO_SEND_A_REQUEST = 2 * MINUTE;
-
-/** Many clients label every POST as JSON, even one with nothing to say. */
-function allowEmptyJson(app: FastifyInstance): void {
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
-  );
-}
 
 /** `?lat=&lon=` means no position, not the equator. */
 function parseQuery(search: string): Record<string, string> {
@@ -62,7 +53,7 @@ export async function buildApp(ctx: Context, routes: Route[]): Promise<FastifyIn
   app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
   app.decorate('waitingRoom', new WaitingRoom(limits.waitingPolls));
   app.addHook('preClose', async () => app.waitingRoom.close());
-  allowEmptyJson(app);
+  readJsonBodies(app);
   addCommonHeaders(app, ctx);
 
   await screenCallers(app, ctx);

@@ -48,6 +48,9 @@ test('OpenAPI describes the contract', async ({ town }) => {
   expect(
     paths['/me/pickups'].post.responses['201'].content['application/json'].schema.required,
   ).toContain('place');
+  expect(paths['/auth/session'].delete.responses).toHaveProperty('204');
+  expect(paths['/uploads'].post.requestBody.content).toHaveProperty('multipart/form-data');
+  expect(paths['/uploads/{id}'].get.responses['200'].content).toHaveProperty('image/jpeg');
 });
 
 test('a wrong try at a code counts once, however often it is replayed', async ({ town }) => {
@@ -78,12 +81,36 @@ test('a refusal that explains a failed statement is replayed like any other', as
   expect(handle).toHaveBeenCalledOnce();
 });
 
-test('an empty body labelled as JSON passes only where no body is needed', async ({ town }) => {
-  const headers = { ...(await town.customer()).headers, 'content-type': 'application/json' };
-  const statusOf = async (method, url) =>
-    (await town.app.inject({ method, url, headers })).statusCode;
+test.for(['application/json', 'application/x-www-form-urlencoded', 'text/plain'])(
+  'an empty body labelled %s passes only where no body is needed',
+  async (type, { town }) => {
+    const headers = { ...(await town.customer()).headers, 'content-type': type };
+    const statusOf = async (method, url) =>
+      (await town.app.inject({ method, url, headers })).statusCode;
 
-  expect(await statusOf('POST', '/notifications/read')).toBe(204);
-  expect(await statusOf('POST', '/me/pickups')).toBe(400);
-  expect(await statusOf('DELETE', '/auth/session')).toBe(204);
+    expect(await statusOf('POST', '/notifications/read')).toBe(204);
+    expect(await statusOf('POST', '/me/pickups')).toBe(400);
+    expect(await statusOf('DELETE', '/auth/session')).toBe(204);
+  },
+);
+
+test('JSON sent under another label is told which one it needs', async ({ town }) => {
+  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+  const reply = await town.app.inject({
+    method: 'POST',
+    url: '/auth/session',
+    headers,
+    body: '{}',
+  });
+  expect(reply.statusCode).toBe(400);
+  expect(reply.json().message).toContain('Content-Type: application/json');
+});
+
+test('an instant may leave out its seconds', async ({ town }) => {
+  const { api } = await town.instructor();
+  const body = { start: '2027-03-28T12:00Z', end: '2027-03-28T15:00+01:00' };
+  expect(await api.addSlot({ body })).toMatchObject({
+    start: '2027-03-28T12:00:00.000Z',
+    end: '2027-03-28T14:00:00.000Z',
+  });
 });

@@ -3,6 +3,7 @@ import { errorReply } from '@dlt/domain/contract/values';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import type { Context } from '../runtime/context';
 import { answerOnce, idempotencyKeyOf } from './idempotency';
+import { describeRoute } from './openApi';
 import type { Call, Route } from './route';
 
 const successStatus = ({ status, reply, produces }: Endpoint): number =>
@@ -29,6 +30,7 @@ export function mountRoute(app: FastifyInstance, ctx: Context, route: Route): vo
     method,
     url: path,
     schema: schemaOf(endpoint),
+    config: { swaggerTransform: describeRoute(route, status) },
     // The gate comes before the body is read, so that strangers cost little.
     onRequest: (request, reply) => app.screenCaller(route, request, reply),
     handler: async (request, reply) => {

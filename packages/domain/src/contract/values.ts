@@ -9,8 +9,11 @@ const isPlausibleYear = (iso: string): boolean => iso >= '1970' && iso < '2200';
 
 /** An ISO string in JSON, and a Date inside the server. */
 export const instant = z.codec(
-  z.iso
-    .datetime({ offset: true, abort: true })
+  z
+    .string()
+    // ISO 8601 lets a time stop at its minutes.
+    .overwrite((iso) => iso.replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00'))
+    .check(z.iso.datetime({ offset: true, abort: true }))
     // In UTC, as it will be sent back.
     .refine((iso) => isPlausibleYear(new Date(iso).toISOString()), problem('year')),
   z.date(),
