@@ -38,7 +38,18 @@ export async function withIssuer(use: (issuer: TestIssuer) => Promise<void>) {
     issuer: url,
     jwks_uri: `${url}/keys`,
     authorization_endpoint: `${url}/authorize`,
+    token_endpoint: `${url}/token`,
   }));
+  app.addContentTypeParser(
+    '*',
+    { parseAs: 'string' },
+    async (_request: unknown, form: string) => form,
+  );
+  app.post<{ Body: string }>('/token', ({ body }, reply) =>
+    new URLSearchParams(body).get('client_id') === 'our-app'
+      ? reply.code(400).send({ error: 'invalid_grant' })
+      : reply.code(401).send({ error: 'invalid_client' }),
+  );
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   issuer.settings.url = url;
   await use(issuer);

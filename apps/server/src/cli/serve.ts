@@ -1,9 +1,9 @@
 import cluster from 'node:cluster';
 import { isPostgresUrl } from '../db/location';
-import { discover, openIdIssuer, returnAddressesAt } from '../features/signIn/openId';
+import { issuerProblem, openIdIssuer, returnAddressesAt } from '../features/signIn/openId';
 import { recordMetrics, serveMetrics } from '../http/metrics';
 import { realClock } from '../runtime/clock';
-import { serviceSettings, type IssuerSettings, type ServiceSettings } from '../runtime/settings';
+import { serviceSettings, type ServiceSettings } from '../runtime/settings';
 import { SetupError } from '../runtime/setupError';
 import { assembleServer } from './assembleServer';
 import { askedToStop, readyUntilStopped } from './lifetime';
@@ -38,15 +38,6 @@ async function serve(
   await run(site, meanwhile);
 }
 
-/** Only a warning: rides must go on through a restart while the issuer is down. */
-async function tryIssuer(issuer: IssuerSettings): Promise<void> {
-  await discover(issuer).catch(({ message }: Error) =>
-    console.error(
-      `issuer.url: ${issuer.url} does not answer as an OpenID Connect issuer (${message}). Nobody can sign in until it does.`,
-    ),
-  );
-}
-
 export async function runService(options: ServeOptions): Promise<void> {
   if (cluster.isWorker) return serve(orderFromPrimary<Order>(), askedToStop);
 
@@ -56,7 +47,9 @@ export async function runService(options: ServeOptions): Promise<void> {
     throw new SetupError('--workers needs PostgreSQL. Give --database a postgres:// URL.');
   }
   const site = await claimSite(options, settings.publicUrl);
-  await tryIssuer(settings.issuer);
+  // Only a warning: rides must go on through a restart while the issuer is down.
+  const problem = await issuerProblem(settings.issuer);
+  if (problem) console.error(`${problem} Nobody can sign in until that changes.`);
 
   const order = { options, settings, site };
   const ready = (): Promise<void> => readyUntilStopped('The service', site.address);

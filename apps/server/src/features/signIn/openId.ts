@@ -8,6 +8,8 @@ import { identityRefused, issuerAway, unlistedReturnAddress } from './refusals';
 const TIMEOUT_SECONDS = 10;
 /** jose's codes for a key set that could not be fetched, which is no fault of the token. */
 const KEYS_UNAVAILABLE = ['ERR_JOSE_GENERIC', 'ERR_JWKS_TIMEOUT', 'ERR_JWKS_INVALID'];
+const CLIENT_REFUSED = ['invalid_client', 'unauthorized_client'];
+const WRONG_CLIENT = 'issuer.clientId, issuer.clientSecret: The issuer refuses this client.';
 
 export function returnAddressesAt(origins: string[]): string[] {
   return [...origins.map((origin) => origin + WEB_RETURN_PATH), PHONE_RETURN_ADDRESS];
@@ -18,11 +20,7 @@ interface Discovered {
   keys: JWTVerifyGetKey;
 }
 
-export async function discover({
-  url,
-  clientId,
-  clientSecret,
-}: IssuerSettings): Promise<Discovered> {
+async function discover({ url, clientId, clientSecret }: IssuerSettings): Promise<Discovered> {
   const config = await oidc.discovery(new URL(url), clientId, clientSecret, undefined, {
     timeout: TIMEOUT_SECONDS,
     // The settings allow plain HTTP on this machine only.
@@ -31,6 +29,28 @@ export async function discover({
   const { jwks_uri } = config.serverMetadata();
   if (!jwks_uri) throw new Error('The issuer publishes no signing keys');
   return { config, keys: createRemoteJWKSet(new URL(jwks_uri)) };
+}
+
+/** The issuer does not know our client or its secret, which no second try at signing in can mend. */
+const refusesOurClient = (error: unknown): boolean =>
+  error instanceof oidc.WWWAuthenticateChallengeError ||
+  (error instanceof oidc.ResponseBodyError && CLIENT_REFUSED.includes(error.error));
+
+/** Why nobody could sign in with these settings, if anything shows. */
+export async function issuerProblem(settings: IssuerSettings): Promise<string | undefined> {
+  try {
+    const { config } = await discover(settings);
+    // An issuer checks the client before the code, so a made-up code is enough.
+    const grant = { code: 'start-up-check', redirect_uri: PHONE_RETURN_ADDRESS };
+    const refused = await oidc
+      .genericGrantRequest(config, 'authorization_code', grant)
+      .then(() => false, refusesOurClient);
+    return refused ? WRONG_CLIENT : undefined;
+  } catch (error) {
+    const { message, cause } = error as Error;
+    const reason = cause instanceof Error ? cause.message : message;
+    return `issuer.url: ${settings.url} does not answer as an OpenID Connect issuer (${reason || message}).`;
+  }
 }
 
 /** Finds the issuer when first needed, so that its outage stops sign-in and nothing else. */
@@ -65,6 +85,7 @@ export function openIdIssuer(settings: IssuerSettings, returnAddresses: string[]
           expectedNonce: nonce,
         })
         .catch((error: unknown) => {
+          if (refusesOurClient(error)) throw issuerAway().causedBy(new Error(WRONG_CLIENT));
           throw (error instanceof TypeError ? issuerAway() : identityRefused()).causedBy(error);
         });
       if (!id_token) throw identityRefused();

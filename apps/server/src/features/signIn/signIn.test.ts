@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { withIssuer } from '../../../test/issuer';
 import { test as base } from '../../../test/town';
 import { sessions } from '../../db/schema/accounts';
-import { openIdIssuer, returnAddressesAt } from './openId';
+import { issuerProblem, openIdIssuer, returnAddressesAt } from './openId';
 
 const test = base.extend({
   issuer: ({}, use) => withIssuer(use),
@@ -90,4 +90,24 @@ test("an issuer's outage is not blamed on the person, and passes", async ({ town
   await expect(signIn(town, issuer.idToken())).rejects.toMatchObject({ status: 503 });
   issuer.down = false;
   expect(await signIn(town, issuer.idToken())).toHaveProperty('token');
+});
+
+test('a client that the issuer refuses is blamed on the settings, and a bad code is not', async ({
+  issuer,
+}) => {
+  const mistyped = { ...issuer.settings, clientId: 'our-ap' };
+  const grant = {
+    code: 'c',
+    codeVerifier: 'v',
+    nonce: 'n',
+    redirectUri: 'drivinglessonstaxi://signed-in',
+  };
+  const redeemWith = (settings) => openIdIssuer(settings, [grant.redirectUri]).redeem(grant);
+
+  expect(await issuerProblem(issuer.settings)).toBeUndefined();
+  expect(await issuerProblem(mistyped)).toMatch(/^issuer.clientId/);
+  await expect(redeemWith(issuer.settings)).rejects.toMatchObject({ status: 401 });
+  await expect(redeemWith(mistyped)).rejects.toMatchObject({ status: 503 });
+  issuer.down = true;
+  expect(await issuerProblem(issuer.settings)).toMatch(/^issuer.url/);
 });
