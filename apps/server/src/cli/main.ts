@@ -2,8 +2,7 @@
 import { id, instant } from '@dlt/domain/contract/values';
 import { program } from 'commander';
 import manifest from '../../../../package.json' with { type: 'json' };
-import { RegionError } from '../region/regionError';
-import { SetupError } from '../runtime/setupError';
+import { explain } from './explain';
 import {
   databaseOption,
   DEMO_DATABASE,
@@ -93,9 +92,5 @@ program
   .addOption(databaseOption().default(TOWN_DATABASE))
   .action(async (file, { database }) => (await import('./backup')).runRestore(file, database));
 
-await program.parseAsync().catch((error: NodeJS.ErrnoException) => {
-  // The system's own complaints, such as a missing file, need no stack either.
-  if (!error.syscall && !(error instanceof SetupError || error instanceof RegionError)) throw error;
-  program.error(`error: ${error.message}`);
-});
+await program.parseAsync().catch((error) => program.error(`error: ${explain(error)}`));
 process.exit();

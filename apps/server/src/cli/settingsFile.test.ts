@@ -41,7 +41,9 @@ test('every wrong setting is named at once', async ({ folder }) => {
 test.for([
   ['at 2:17', '{\n"roadFactor": 1,5\n}'],
   ['end of input', ''],
+  ['publicUrl: Must be a whole address', '{"publicUrl": "taxi.example"}'],
+  ['publicUrl: Must have no path', '{"publicUrl": "https://example.org/taxi"}'],
   ['Save it again as UTF-8', Buffer.from('\uFEFF{}', 'utf16le')],
-])('an unreadable file is refused with "%s"', async ([words, content], { folder }) => {
+])('a mistaken file is refused with "%s"', async ([words, content], { folder }) => {
   await expect(read(folder, content)).rejects.toThrow(words);
 });

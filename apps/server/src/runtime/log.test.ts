@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { DrizzleQueryError, sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { test as base } from '../../test/town';
 import { createLog } from './log';
@@ -25,4 +25,11 @@ test.for([
     { route: '/fails/:secret', err: { cause: { code } } },
   ]);
   expect(lines[0]).not.toMatch(/Stow|Flat|51\.58|feed-key|their-token/);
+});
+
+test('an outage is logged by its cause alone', ({ lines, overrides: { log } }) => {
+  const cause = new Error('Connection terminated');
+  log.error({ err: new DrizzleQueryError('select', [], cause) });
+  const { level, err } = JSON.parse(lines[0]);
+  expect([level, err]).toEqual(['error', { type: 'Error', message: cause.message }]);
 });

@@ -1,6 +1,6 @@
 import { SECOND } from '@dlt/domain/time';
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { pino, stdTimeFunctions, type DestinationStream, type Logger } from 'pino';
 import { isDatabaseAway } from '../db/failures';
 
 const DATA_EXCEPTION = /^22...$/;
@@ -14,6 +14,9 @@ function messageOf(error: NodeJS.ErrnoException): string {
 
 function describeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
+  const isOutage = isDatabaseAway(error);
+  // Which statement met an outage, and where, says nothing about it.
+  if (isOutage && error instanceof DrizzleQueryError) return describeError(error.cause);
   const { code, table, column, constraint } = error as Error & Record<string, unknown>;
   return {
     type: error.constructor.name,
@@ -22,7 +25,7 @@ function describeError(error: unknown): object {
     table,
     column,
     constraint,
-    stack: error.stack?.replace(error.message, '').match(/(?<=^ +at ).*/gm),
+    stack: isOutage ? undefined : error.stack?.replace(error.message, '').match(/(?<=^ +at ).*/gm),
     cause: error.cause instanceof Error ? describeError(error.cause) : undefined,
   };
 }
@@ -41,6 +44,8 @@ export function createLog(to: DestinationStream = process.stderr): Logger {
 
   return pino(
     {
+      timestamp: stdTimeFunctions.isoTime,
+      formatters: { level: (level) => ({ level }) },
       serializers: { err: describeError },
       hooks: {
         logMethod(entry, write) {

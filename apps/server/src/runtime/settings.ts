@@ -15,10 +15,24 @@ const rates = ({ base, perKm, perMin }: FareRates): z.ZodPrefault<z.ZodType<Fare
 
 const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
 
-const secureUrl = z.url({ abort: true, protocol: /^https?$/ }).refine((url) => {
-  const { protocol, hostname } = new URL(url);
-  return protocol === 'https:' || THIS_MACHINE.includes(hostname);
-}, 'Must start with https://, unless it is on this machine.');
+const secureUrl = z
+  .url({
+    abort: true,
+    protocol: /^https?$/,
+    error: 'Must be a whole address, such as https://example.org.',
+  })
+  .refine((url) => {
+    const { protocol, hostname } = new URL(url);
+    return protocol === 'https:' || THIS_MACHINE.includes(hostname);
+  }, 'Must start with https://, unless it is on this machine.');
+
+const publicUrl = secureUrl
+  .transform((url) => new URL(url))
+  .refine(
+    ({ pathname }) => pathname === '/',
+    'Must have no path: the server needs a host name of its own.',
+  )
+  .transform(({ origin }) => origin);
 
 const issuer = z.strictObject(
   {
@@ -56,7 +70,7 @@ const proxy = z.union(
 );
 
 export const settingsFile = z.strictObject({
-  publicUrl: secureUrl.transform((url) => new URL(url).origin).optional(),
+  publicUrl: publicUrl.optional(),
   issuer: issuer.optional(),
   trustedProxies: z.array(proxy).default([]),
   limits: limits({ requestsPerMinute: 600, signedOutRequestsPerMinute: 6000, waitingPolls: 20 }),

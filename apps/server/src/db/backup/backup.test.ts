@@ -50,8 +50,11 @@ test('a restored database has the same rows, keys and counters, and is never ove
 
   await restore(file, copy, log);
 
-  await expect(restore(file, copy, log)).rejects.toThrow('not empty');
-  expect(await visitDatabase(copy, log, describe)).toEqual(await describe(town.ctx.db));
+  const again = () => expect(restore(file, copy, log)).rejects.toThrow('not empty');
+  await again();
+  expect(await visitDatabase(copy, log, (db) => again().then(() => describe(db)))).toEqual(
+    await describe(town.ctx.db),
+  );
 });
 
 test("a backup is for its owner's eyes, and replaces no file", async ({ town, file }) => {

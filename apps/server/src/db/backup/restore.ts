@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import { SetupError } from '../../runtime/setupError';
 import type { Db } from '../database';
+import { FolderInUse } from '../embedded/folderLock';
 import { migrate } from '../migrations';
 import { openDatabase } from '../open';
 import { rowsOf, verifiedHeader } from './format';
@@ -20,14 +21,13 @@ const COUNTERS = sql`
     table_name, column_name) as resume
   from information_schema.columns where table_schema = 'public' and is_identity = 'YES'`;
 
+const notEmpty = (): SetupError =>
+  new SetupError('That database is not empty, and restore overwrites nothing. Give a new one.');
+
 async function requireEmpty(db: Db): Promise<void> {
   for (const table of await tableNames(db)) {
     const { rows } = await db.execute(sql`select from ${sql.identifier(table)} limit 1`);
-    if (rows.length > 0) {
-      throw new SetupError(
-        'That database is not empty, and restore overwrites nothing. Give a new one.',
-      );
-    }
+    if (rows.length > 0) throw notEmpty();
   }
 }
 
@@ -78,7 +78,10 @@ async function load(db: Db, file: string): Promise<void> {
 /** Fills an empty database with all of a backup, or with none of it. */
 export async function restore(file: string, location: string, log: Logger): Promise<void> {
   const { migrations } = await verifiedHeader(file);
-  const database = await openDatabase(location, log);
+  const database = await openDatabase(location, log).catch((error: unknown) => {
+    // Its own advice, to stop the server, would be an outage for nothing.
+    throw error instanceof FolderInUse ? notEmpty() : error;
+  });
   try {
     await requireEmpty(database.db);
     // An older release's rows go into that release's tables, and are migrated from there.

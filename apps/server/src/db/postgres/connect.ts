@@ -4,6 +4,8 @@ import { SetupError } from '../../runtime/setupError';
 import { pooledDatabase, type Database } from '../database';
 
 const POOL_SIZE = 10;
+/** What node-postgres says of a missing password, and of one with a # or / inside the URL. */
+const PASSWORD_TROUBLE = /password must be a|^Invalid URL/;
 
 export const connectionTo = (url: string): ClientConfig => ({
   connectionString: url,
@@ -22,7 +24,8 @@ export async function openPostgres(url: string): Promise<Database> {
   const { rows } = await database.db
     .execute<{ folded: string }>("select upper('ñ') as folded")
     .catch(({ cause }: { cause: NodeJS.ErrnoException }) => {
-      throw new SetupError(`Cannot connect to PostgreSQL: ${cause.message || cause.code}.`);
+      const hint = PASSWORD_TROUBLE.test(cause.message) ? ' Give the password in PGPASSWORD.' : '';
+      throw new SetupError(`Cannot connect to PostgreSQL: ${cause.message || cause.code}.${hint}`);
     });
   if (rows[0]?.folded === 'Ñ') return database;
 
