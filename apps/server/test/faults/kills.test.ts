@@ -19,6 +19,9 @@ import { newDice, options, Tally } from './run';
 /** By the server's clock. It comes back to a backlog of timers, and a short life ends amid them. */
 const DOWNTIME = 6 * HOUR;
 const ANSWERS_PER_LIFE = [15, 30, 100, 150];
+const MUST_HAPPEN = ['acknowledged cash records', 'requests cut off, and sent again'];
+/** What a kill cuts off is down to timing, so a short run may need more of them to prove anything. */
+const SPARE_KILLS = 10;
 
 // The built server on a bare map, since most of a run goes on starting it.
 const SERVER = fileURLToPath(new URL('../../dist/main.js', import.meta.url));
@@ -84,13 +87,16 @@ async function survivesKills(location, crash) {
     tally.add(await crash(server, kill));
   }
 
+  const neverHappened = () => MUST_HAPPEN.filter((what) => tally.of(what) === 0);
+  const killsWanted = () => options.KILLS + (neverHappened().length > 0 ? SPARE_KILLS : 0);
+
   let lastServer;
   await Promise.all([
     ...rounds.map(async (round) => {
       while (!lastServer) await round();
     }),
     (async () => {
-      for (let kill = 0; kill < options.KILLS; kill++) await liveAndDie(kill);
+      for (let kill = 0; kill < killsWanted(); kill++) await liveAndDie(kill);
       lastServer = await recover({ awaitTimers: true });
     })(),
   ]);
@@ -100,9 +106,7 @@ async function survivesKills(location, crash) {
   tally.print('Hard kills');
   expect(misfires).toEqual([]);
   expect(await inDatabase((db) => ledger.lossesIn(db))).toEqual([]);
-  for (const what of ['acknowledged cash records', 'requests cut off, and sent again']) {
-    expect(tally.of(what), what).toBeGreaterThan(0);
-  }
+  expect(neverHappened()).toEqual([]);
 }
 
 test(`${options.KILLS} hard kills lose nothing from the embedded database`, ({ folder }) =>

@@ -23,6 +23,7 @@ import {
   reasonRequired,
   wrongStatus,
 } from './refusals';
+import { runOutIfDue } from './timers';
 import { sideOf, tripView, type TripView } from './view';
 
 type StatusChange = z.output<typeof tripEndpoints.changeStatus.body>;
@@ -89,7 +90,7 @@ export async function changeStatus(
   asked: StatusChange,
 ): Promise<TripView> {
   const outcome = await transaction(ctx, async (tx) => {
-    const trip = found(await lockTripOf(tx.db, actor.id, id));
+    const trip = await runOutIfDue(tx, found(await lockTripOf(tx.db, actor.id, id)));
     const side = sideOf(trip, actor);
     const isOwnMove = everMoves(trip.kind, asked.status, side);
     if (!isOwnMove && everMoves(trip.kind, asked.status, 'provider')) throw wrongRole();

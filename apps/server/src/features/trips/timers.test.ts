@@ -25,6 +25,14 @@ test.for([
   },
 );
 
+test('a request that ran out during an outage cannot be accepted ahead of its timer', async ({
+  town,
+}) => {
+  const { instructor, lesson, start } = await lessonAt(town, 'requested');
+  town.ctx.clock.set(start);
+  await expect(move(instructor, lesson, 'confirmed')).rejects.toMatchObject({ status: 409 });
+});
+
 test('a job left open half an hour past its end brings one reminder', async ({ town }) => {
   const { instructor, lesson, start } = await lessonAt(town, 'en_route');
   const reminders = async () =>

@@ -1,5 +1,6 @@
 import { setOffLapsesAt } from '@dlt/domain/jobTimes';
 import { trips, type TripRow } from '../../db/schema/trips';
+import type { Tx } from '../../runtime/context';
 import { deadline } from '../../runtime/deadlines';
 import { notify } from '../notifications/notify';
 import { moveTrip, type TripChange } from './moveTrip';
@@ -12,6 +13,12 @@ function whenTimeRunsOut(trip: TripRow): TripChange {
   if (trip.status === 'confirmed') return { status: 'cancelled', endCause: 'not_held' };
   if (setOffLapsesAt(trip)) return { status: 'confirmed' };
   return { status: closingStatus(trip), endCause: 'overdue' };
+}
+
+/** After an outage, a request can lock a trip ahead of the timer that is waiting to move it. */
+export async function runOutIfDue(tx: Tx, trip: TripRow): Promise<TripRow> {
+  const isDue = trip.dueAt !== null && trip.dueAt <= tx.clock.now();
+  return isDue ? moveTrip(tx, trip, whenTimeRunsOut(trip), 'system') : trip;
 }
 
 export const statusRunsOut = deadline(trips, 'dueAt', async (tx, trip) => {
