@@ -1,5 +1,5 @@
 import { freeStarts, nextQuarter, type Wish } from '@dlt/domain/starts';
-import { HOUR } from '@dlt/domain/time';
+import { DAY, HOUR } from '@dlt/domain/time';
 import type { Context } from '../../runtime/context';
 import { selectDiaryTime } from './diaryQueries';
 import type { Candidate } from './instructorQueries';
@@ -7,6 +7,8 @@ import { diaryOf, windowOn, type Learner } from './readDiary';
 
 const FIRST_STRIDE = HOUR;
 const STRIDE_GROWTH = 8;
+/** Keeps each statement short, since pings wait behind it on the embedded database. */
+const LONGEST_STRIDE = 7 * DAY;
 
 /** The hunt for one instructor's next free start. */
 export interface Hunt {
@@ -46,7 +48,7 @@ async function lookFurther(ctx: Context, hunts: Hunt[], goal: Goal): Promise<Hun
       instructor: hunt.instructor,
       from: start ?? Math.max(window.end, time.nextOpen ?? Infinity),
       settled: start !== undefined,
-      stride: hunt.stride * STRIDE_GROWTH,
+      stride: Math.min(hunt.stride * STRIDE_GROWTH, LONGEST_STRIDE),
     });
   });
 }

@@ -103,11 +103,12 @@ export interface Look {
   tripId: string;
 }
 
-export interface Sighting extends Journey {
-  /** Which look this answers, counted from 1. */
-  ordinal: number;
-  fix: (Json<StoredFix> & Car) | null;
-}
+/** One flat row, since a nested one costs as much to write out as an index lookup. */
+type Sighting = Journey &
+  ((Json<StoredFix> & Car) | { at: null }) & {
+    /** Which look this answers, counted from 1. */
+    ordinal: number;
+  };
 
 /** A look from anyone but this side's watcher gets no row. */
 const sightingsOf = (side: Side) =>
@@ -119,12 +120,10 @@ const sightingsOf = (side: Side) =>
         with ordinality look(hash, trip_id, ordinal)
       ${joinCaller(sql`look.hash`)}
       cross join lateral (
-        select ${journeyColumns},
-          (select fix from (
-            select ${fixColumns} from positions
-            where user_id = ${SIDES[side].person} and ${SIDES[side].visible} and ${takenOnTrip}
-          ) fix)
-        from trips where trips.id = look.trip_id and ${SIDES[side].watcher} = caller.id
+        select ${journeyColumns}, ${fixColumns}
+        from trips left join positions
+          on user_id = ${SIDES[side].person} and ${SIDES[side].visible} and ${takenOnTrip}
+        where trips.id = look.trip_id and ${SIDES[side].watcher} = caller.id
         limit 1
       ) seen`,
   );

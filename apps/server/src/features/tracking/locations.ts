@@ -29,11 +29,11 @@ export async function locate(ctx: Context, side: Side, look: Look): Promise<Loca
     await admit(ctx, look.tokenHash, 'user');
     throw notFound();
   }
-  const { status, fix } = sighting;
-  if (!fix) return { status, position: null, etaMin: null, cursor: status };
+  const { status } = sighting;
+  if (sighting.at === null) return { status, position: null, etaMin: null, cursor: status };
 
-  const position = positionOf(fix, ctx.clock.now());
-  const etaMin = etaMinutes(fix, sighting, ctx.settings);
+  const position = positionOf(sighting, ctx.clock.now());
+  const etaMin = etaMinutes(sighting, sighting, ctx.settings);
   // No accepted ping has the `at` of the one before, whatever the server's clock does.
   return { status, position, etaMin, cursor: `${status}.${position.at.getTime()}` };
 }
