@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { button, choose, tap, toggle } from './support/gestures';
+import { button, choose, sees, tap, toggle } from './support/gestures';
 
 test('settings are saved to the account, and signing out clears the device', async ({
   town,
@@ -13,6 +13,12 @@ test('settings are saved to the account, and signing out clears the device', asy
 
   await tap(page, 'Copy my user id');
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(person.id);
+
+  const lostPhone = town.server.client((await town.server.signIn(person.authId)).token);
+  await tap(page, /^Sign out other devices/);
+  await tap(page, 'Sign them out');
+  await sees(page, 'Only this device is signed in now.');
+  await expect(lostPhone.getMe()).rejects.toMatchObject({ status: 401 });
 
   for (const name of ['Reminders', 'Family', 'Pickup code']) await toggle(page, name);
   await tap(page, /Language/);

@@ -43,6 +43,15 @@ export const settings = {
     message:
       'This device will stop sending your location and forget your account. Your bookings stay as they are.',
   },
+  otherDevices: {
+    action: 'Sign out other devices',
+    summary: 'If a phone is lost or given away',
+    title: 'Sign out other devices?',
+    message:
+      'They lose your account, and your family’s location, at once. You stay signed in here. If a phone is lost, change your sign-in password too.',
+    confirm: 'Sign them out',
+    done: 'Only this device is signed in now.',
+  },
   deletion: {
     action: 'Delete account',
     warning: 'This happens at once and cannot be undone.',

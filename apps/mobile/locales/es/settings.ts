@@ -45,6 +45,15 @@ export const settings: typeof en.settings = {
     message:
       'Este dispositivo dejará de enviar tu ubicación y olvidará tu cuenta. Tus reservas siguen igual.',
   },
+  otherDevices: {
+    action: 'Cerrar las otras sesiones',
+    summary: 'Por si pierdes un móvil o se lo das a alguien',
+    title: '¿Cerrar las otras sesiones?',
+    message:
+      'Los demás dispositivos pierden al instante tu cuenta y la ubicación de tu familia. Aquí tu sesión sigue abierta. Si has perdido un móvil, cambia también tu contraseña.',
+    confirm: 'Cerrarlas',
+    done: 'Ahora solo este dispositivo tiene la sesión abierta.',
+  },
   deletion: {
     action: 'Eliminar cuenta',
     warning: 'Se hace al instante y no se puede deshacer.',

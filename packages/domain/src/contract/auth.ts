@@ -42,4 +42,10 @@ export const authEndpoints = {
     reply: z.object({ token: z.string(), accountId: id }),
   },
   closeSession: { method: 'DELETE', path: '/auth/session', access: 'session', summary: 'Sign out' },
+  closeOtherSessions: {
+    method: 'DELETE',
+    path: '/auth/other-sessions',
+    access: 'session',
+    summary: 'Sign out every other device',
+  },
 } as const satisfies Endpoints;

@@ -15,6 +15,7 @@ import { useMe } from '@/hooks/useAccount';
 import { useGetPreferencesQuery } from '@/store/account';
 import { DeletionForm } from './DeletionForm';
 import { Group } from './Group';
+import { OtherDevices } from './OtherDevices';
 import { Permissions } from './Permissions';
 import { PreferenceGroups } from './PreferenceGroups';
 
@@ -52,6 +53,7 @@ export function SettingsScreen(): ReactNode {
             detail={t('settings.privacy.summary')}
             onPress={() => navigate('Privacy')}
           />
+          <OtherDevices />
         </Group>
         <Column>
           <DownloadButton

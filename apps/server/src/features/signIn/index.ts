@@ -1,7 +1,7 @@
 import { endpoints } from '@dlt/domain/contract';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
-import { deleteSession } from './queries';
+import { deleteOtherSessions, deleteSession } from './queries';
 import { openSession } from './sessions';
 
 export const signInFeature: Feature = {
@@ -16,5 +16,8 @@ export const signInFeature: Feature = {
       openSession(ctx, await ctx.issuer.subjectOf(body.idToken)),
     ),
     route(endpoints.closeSession, ({ ctx, tokenHash }) => deleteSession(ctx.db, tokenHash)),
+    route(endpoints.closeOtherSessions, ({ ctx, actor, tokenHash }) =>
+      deleteOtherSessions(ctx.db, actor.id, tokenHash),
+    ),
   ],
 };

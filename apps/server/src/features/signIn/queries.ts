@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { onlyRow } from '../../db/rows';
 import { accounts, sessions } from '../../db/schema/accounts';
@@ -22,4 +22,14 @@ export async function insertSession(db: Db, session: typeof sessions.$inferInser
 
 export async function deleteSession(db: Db, tokenHash: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+export async function deleteOtherSessions(
+  db: Db,
+  accountId: string,
+  keptHash: string,
+): Promise<void> {
+  await db
+    .delete(sessions)
+    .where(and(eq(sessions.accountId, accountId), ne(sessions.tokenHash, keptHash)));
 }

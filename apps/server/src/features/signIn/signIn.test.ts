@@ -35,6 +35,21 @@ test('each sign-in gets its own token, stored hashed and revoked alone', async (
   await expect(holding(town, laptop).getMe()).rejects.toMatchObject({ status: 404 });
 });
 
+test('a lost phone is signed out from another device, and nobody else is', async ({
+  town,
+  issuer,
+}) => {
+  const lost = await signIn(town, issuer.idToken());
+  const laptop = await signIn(town, issuer.idToken());
+  const neighbour = await signIn(town, issuer.idToken({ sub: 'neighbour' }));
+
+  await holding(town, laptop).closeOtherSessions();
+
+  await expect(holding(town, lost).getMe()).rejects.toMatchObject({ status: 401 });
+  for (const kept of [laptop, neighbour])
+    await expect(holding(town, kept).getMe()).rejects.toMatchObject({ status: 404 });
+});
+
 test.for([
   ['issuer', (issuer) => issuer.idToken({ iss: 'https://other.example' })],
   ['audience', (issuer) => issuer.idToken({ aud: 'their-app' })],
