@@ -36,3 +36,17 @@ export async function swipe(page, name) {
   await page.mouse.move(x + width - 12, y + 28, { steps: 6 });
   await page.mouse.up();
 }
+
+/** Needs a context with `hasTouch`. Playwright's own touchscreen can only tap. */
+export async function swipeByFinger(page, name) {
+  const { x, y, width } = await page.getByRole('button', { name, disabled: false }).boundingBox();
+  const browser = await page.context().newCDPSession(page);
+  const touch = (type, ...xs) =>
+    browser.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: xs.map((at) => ({ x: x + at, y: y + 28 })),
+    });
+  await touch('touchStart', 28);
+  for (let step = 1; step <= 6; step++) await touch('touchMove', 28 + ((width - 40) * step) / 6);
+  await touch('touchEnd');
+}

@@ -24,6 +24,8 @@ interface SwipeConfirmProps {
 }
 
 const THUMB_SIZE = 48;
+/** A browser would take a finger's swipe to the right for its own Back. */
+const KEEPS_ITS_TOUCHES = { touchAction: 'none' };
 
 /** A step of a job, which a bump in the road cannot trigger. It needs a connection. */
 export function SwipeConfirm({ label, onConfirm }: SwipeConfirmProps): ReactNode {
@@ -100,7 +102,12 @@ const Rail = memo(function Rail({
 });
 
 const styles = StyleSheet.create({
-  rail: { borderRadius: radii.pill, overflow: 'hidden', backgroundColor: colours.accent },
+  rail: {
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+    backgroundColor: colours.accent,
+    ...KEEPS_ITS_TOUCHES,
+  },
   unusable: { backgroundColor: colours.divider },
   container: { margin: 0, paddingVertical: 2 },
   label: { paddingHorizontal: THUMB_SIZE + 8 },
