@@ -43,6 +43,17 @@ test('the map follows the car until it is moved, and does without WebGL', async 
   await expect(plate).not.toBeInViewport();
   await pullSheet(page, -300);
   await expect(plate).toBeInViewport({ ratio: 1 });
+  const lastLine = page.getByText(/^You will see a banner/);
+  await expect(lastLine).not.toBeInViewport();
+  await pullSheet(page, -300);
+  await expect(lastLine).toBeInViewport();
+
+  await pullSheet(page, 300);
+  await expect(lastLine).not.toBeInViewport();
+  await pullSheet(page, 300);
+  await expect(plate).not.toBeInViewport();
+  await driver.api.changeStatus({ params: ride, body: { status: 'arrived' } });
+  await expect(plate).toBeInViewport({ ratio: 1 });
 
   await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
   await page.reload();

@@ -1,5 +1,5 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -9,16 +9,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Column } from '@/components/Layout';
 import { SheetBackground, SheetHandle } from '@/components/Sheet';
-import { unscrollable } from '@/components/Sheet/unscrollable';
 import { MapCover } from '@/components/TownMap';
 import { colours, GUTTER, SLIDE } from '@/constants/theme';
 import { useSize } from '@/hooks/useSize';
+import { limitsOn, nearestLevel, type Level } from './levels';
 
-/** What still shows of a sheet that has been pulled down. */
-const LOWERED_HEIGHT = 76;
-/** On a short screen the map gives way, down to a strip, so that the sheet can be read. */
-const ROOMY_SHEET = 290;
-const SMALLEST_MAP = 140;
+const HANDLE_HEIGHT = 24;
 /** A flick counts as a pull that goes on for so many seconds. */
 const FLICK_LASTS = 0.2;
 
@@ -27,8 +23,10 @@ interface MapWithSheetProps {
   map: ReactNode;
   /** Actions that stay in view below the sheet. */
   footer?: ReactNode;
-  /** Past this share of the height, the sheet scrolls. */
+  /** Past this share of the height, the sheet scrolls or can be pulled up. */
   share?: number;
+  /** When this changes there is news, so the sheet returns to rest and to its top. */
+  subject?: string;
 }
 
 /**
@@ -40,52 +38,77 @@ export function MapWithSheet({
   map,
   footer,
   share = 0.64,
+  subject,
   children,
 }: PropsWithChildren<MapWithSheetProps>): ReactNode {
-  const [stage, measureStage] = useSize();
-  const [{ height } = { height: 0 }, measureSheet] = useSize();
+  const window = useWindowDimensions();
+  const [stage = window, measureStage] = useSize();
   const [content, measureContent] = useSize();
-  const [lowered, setLowered] = useState(false);
-  const drop = useSharedValue(0);
+  const scroller = useRef<ScrollView>(null);
+  const [{ level, pulledFor }, setPulled] = useState({
+    level: 'resting' as Level,
+    pulledFor: subject,
+  });
+  const moveTo = (next: Level): void => setPulled({ level: next, pulledFor: subject });
+  if (pulledFor !== subject) moveTo('resting');
 
-  const maxHeight = stage
-    ? Math.max(stage.height * share, Math.min(ROOMY_SHEET, stage.height - SMALLEST_MAP))
-    : (`${share * 100}%` as const);
-  const fullDrop = height - Math.min(LOWERED_HEIGHT, height / 2);
-  const restingDrop = lowered ? fullDrop : 0;
-  const scrolls = content && content.height > height;
+  const limits = limitsOn(stage.height, share);
+  const settledLimit = limits[level];
+  const fullHeight = HANDLE_HEIGHT + (content?.height ?? 0);
+  const height = Math.min(settledLimit, fullHeight);
+  const isLowered = level === 'lowered';
 
-  useEffect(() => drop.set(withTiming(restingDrop, SLIDE)), [drop, restingDrop]);
-  const dropped = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const limit = useSharedValue(settledLimit);
+  const limited = useAnimatedStyle(() => ({ maxHeight: limit.get() }));
+  useEffect(() => limit.set(withTiming(settledLimit, SLIDE)), [limit, settledLimit]);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [subject, isLowered]);
+
   const pull = Gesture.Pan()
     .runOnJS(true)
-    .onUpdate(({ translationY }) => drop.set(clamp(restingDrop + translationY, 0, fullDrop)))
+    .onUpdate(({ translationY }) =>
+      limit.set(clamp(height - translationY, limits.lowered, limits.raised)),
+    )
     .onEnd(({ translationY, velocityY }) => {
-      const lowers = restingDrop + translationY + velocityY * FLICK_LASTS > fullDrop / 2;
-      drop.set(withTiming(lowers ? fullDrop : 0, SLIDE));
-      setLowered(lowers);
+      const next = nearestLevel(
+        height - translationY - velocityY * FLICK_LASTS,
+        limits,
+        fullHeight,
+      );
+      // One level at a time, so that a flick cannot hide the map or the sheet by overshooting.
+      const reached = next === level || level === 'resting' ? next : 'resting';
+      limit.set(withTiming(limits[reached], SLIDE));
+      moveTo(reached);
     });
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onStart(() => moveTo(level === 'resting' && fullHeight > height ? 'raised' : 'resting'));
 
   return (
     <>
-      <View testID="map-stage" style={[styles.stage, unscrollable]} onLayout={measureStage}>
-        <MapCover value={Math.round(height - restingDrop)}>{map}</MapCover>
-        <Animated.View style={[styles.sheet, { maxHeight }, dropped]} onLayout={measureSheet}>
+      <View testID="map-stage" style={styles.stage} onLayout={measureStage}>
+        <MapCover value={Math.round(Math.min(height, limits.resting))}>{map}</MapCover>
+        <Animated.View style={[styles.sheet, limited]}>
           <SheetBackground style={StyleSheet.absoluteFill} />
-          <GestureDetector gesture={pull}>
-            <View testID="sheet-handle" collapsable={false} style={styles.handle}>
-              <SheetHandle />
-            </View>
-          </GestureDetector>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+          <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled">
             <Column style={styles.content} onLayout={measureContent}>
               {children}
             </Column>
           </ScrollView>
+          <GestureDetector gesture={Gesture.Race(pull, tap)}>
+            <View
+              testID="sheet-handle"
+              collapsable={false}
+              style={isLowered ? StyleSheet.absoluteFill : styles.handle}
+            >
+              <SheetHandle />
+            </View>
+          </GestureDetector>
         </Animated.View>
       </View>
       {footer ? (
-        <Column gap={8} style={[styles.footer, scrolls && styles.ruled]}>
+        <Column gap={8} style={[styles.footer, fullHeight > height && styles.ruled]}>
           {footer}
         </Column>
       ) : null}
@@ -95,9 +118,9 @@ export function MapWithSheet({
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
-  sheet: { position: 'absolute', right: 0, bottom: 0, left: 0 },
-  handle: { paddingBottom: 4 },
-  content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 12 },
+  sheet: { position: 'absolute', right: 0, bottom: 0, left: 0, paddingTop: HANDLE_HEIGHT },
+  handle: { position: 'absolute', top: 0, right: 0, left: 0, height: HANDLE_HEIGHT },
+  content: { paddingHorizontal: GUTTER, paddingBottom: 12 },
   ruled: { borderTopColor: colours.divider },
   footer: {
     borderTopWidth: 1,

@@ -41,7 +41,7 @@ function LiveView({ linkId }: { linkId: string }): ReactNode {
     <Loaded query={location}>
       {(whereabouts) =>
         whereabouts.sharing ? (
-          <MapWithSheet map={<OwnerMap {...whereabouts} />}>
+          <MapWithSheet map={<OwnerMap {...whereabouts} />} subject={whereabouts.trip?.status}>
             <TripSummary {...whereabouts} />
           </MapWithSheet>
         ) : (

@@ -32,32 +32,35 @@ export function JobPanel({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const { money } = useFormats();
   const notes = [trip.note, trip.kind === 'ride' && trip.customRequest].filter(Boolean).join('\n');
+  const nextStop = nextStopOf(trip);
+  const lastStop = lastStopOf(trip);
+  const isPickupNext = nextStop === trip.pickup;
 
   return (
-    <MapWithSheet map={<JobMap trip={trip} />} footer={<NextStep trip={trip} />}>
+    <MapWithSheet
+      map={<JobMap trip={trip} />}
+      footer={<NextStep trip={trip} />}
+      subject={trip.status}
+    >
       {UNDER_WAY.includes(trip.status) && <LocationHelp purpose="work" />}
       <Column gap={6}>
-        <Row wrap justify="space-between">
-          <Heading size="title" numberOfLines={2}>
-            {trip.customer?.name}
-          </Heading>
-          <Text weight="semibold">
+        <Heading size="title" numberOfLines={1}>
+          {trip.customer?.name}
+        </Heading>
+        <Row wrap>
+          <StatusBadge kind={trip.kind} status={trip.status} />
+          <JobClock trip={trip} />
+          <Text weight="semibold" style={{ marginLeft: 'auto' }}>
             {trip.kind === 'ride'
               ? t('job.estimate', { amount: money(trip.fareEstimate) })
               : money(trip.priceCash)}
           </Text>
         </Row>
-        <Row wrap>
-          <StatusBadge kind={trip.kind} status={trip.status} />
-          <JobClock trip={trip} />
-        </Row>
       </Column>
-      <Contact place={nextStopOf(trip)} phone={trip.customer?.phone} />
-      <Itinerary
-        from={nextStopOf(trip) === trip.pickup ? trip.pickup : null}
-        to={lastStopOf(trip)}
-      />
+      <Itinerary from={isPickupNext ? nextStop : null} to={isPickupNext ? null : nextStop} />
+      <Contact place={nextStop} phone={trip.customer?.phone} />
       {notes ? <Callout icon="chatbox-outline" message={notes} /> : null}
+      {isPickupNext && lastStop && <Itinerary from={null} to={lastStop} />}
       <OtherSteps trip={trip} />
     </MapWithSheet>
   );

@@ -53,6 +53,7 @@ export function RideForm({ start }: { start?: Choices }): ReactNode {
     <>
       <MapWithSheet
         map={<TownMap label={t('ride.map')} pins={pins} line={pins.map(({ point }) => point)} />}
+        subject={destination?.address}
         footer={
           <>
             {pickup && destination && <CashAndNote draft={draft} />}

@@ -51,6 +51,7 @@ export function LiveTrip({ trip }: { trip: Trip }): ReactNode {
         map={<LiveMap trip={trip} />}
         footer={<Actions trip={trip} />}
         share={SHEET_SHARE}
+        subject={trip.status}
       >
         <Progress trip={trip} />
         {trip.provider && <Rule />}
