@@ -49,7 +49,9 @@ test('an instructor makes exceptions to the weekly hours', async ({ town, phone 
     await tap(page, /^Thursday/);
     await tap(page, 'Private entry');
     await expect(page.getByRole('dialog')).toBeHidden();
-    await fillIn(page, { Title: 'Mock test', From: '10:00', Until: '11:30' });
+    await fillIn(page, { Title: 'Mock test', From: '10:00' });
+    await expect(page.getByLabel('Until')).toHaveValue('11:00');
+    await fillIn(page, { Until: '11:30' });
     await select(page, /^Repeat/, 'for 2 weeks');
     await tap(page, 'Place (optional)');
     await page.getByRole('dialog').getByRole('textbox').fill('driving test');

@@ -48,7 +48,7 @@ test("an instructor works through the day's lessons", async ({ town, phone }) =>
     await page.getByLabel('Cash received').fill('£35');
     await expect(page.getByText('That is £5.00 short.')).toBeVisible();
     await tap(page, 'Complete lesson');
-    await expect(button(page, /Completed.*Sample Ann/)).toBeVisible();
+    await expect(button(page, /Sample (Ann|Bo|Cy)/)).toHaveText([/Bo/, /Cy/, /Completed.*Ann/]);
     expect((await first()).cashReceived).toBe(35);
   });
 

@@ -39,6 +39,8 @@ export function covers(area: ServiceArea | null, point: Point): boolean {
 export interface Approach {
   travelMin: number | null;
   leaveBy: Date | null;
+  /** By how much it overruns the time since the last place. Only a private entry can cause that. */
+  lateMin: number;
   /** It sets out from where the day begins, which is only a guess. */
   isFirstDrive: boolean;
 }
@@ -50,15 +52,25 @@ export function planRun<Stop extends Commitment>(
   roads: Roads,
 ): (Stop & Approach)[] {
   let position = base;
+  let freeFrom = -Infinity;
   return [...stops]
     .sort((a, b) => a.start - b.start)
     .map((stop) => {
       const travelMin = stop.from && travelMinutes(position, stop.from, roads);
       const isFirstDrive = position === base;
-      position = stop.to ?? position;
       const leaveBy = travelMin === null ? null : new Date(stop.start - travelMin * MINUTE);
-      return { ...stop, travelMin, leaveBy, isFirstDrive };
+      const lateMin = leaveBy ? Math.max(0, Math.ceil((freeFrom - leaveBy.getTime()) / MINUTE)) : 0;
+      if (stop.to) [position, freeFrom] = [stop.to, stop.end];
+      return { ...stop, travelMin, leaveBy, lateMin, isFirstDrive };
     });
+}
+
+/** Whether a stop of the run is behind the instructor. A lesson can be completed before its end. */
+export function isBehind(
+  { end, lesson }: { end: number | string; lesson: { status: string } | null },
+  now: Date,
+): boolean {
+  return lesson?.status === 'completed' || new Date(end) <= now;
 }
 
 const REMINDER_LEAD = 10 * MINUTE;

@@ -56,6 +56,7 @@ export const diary = {
     name: 'Title',
     date: 'Date',
     repeat: 'Repeat',
+    repeatHint: 'It skips the days off that you have planned.',
     weeks_one: 'Just this once',
     weeks_other: 'Weekly, for {{count}} weeks',
     place: 'Place (optional)',

@@ -101,13 +101,16 @@ export const job = {
   run: {
     title: 'Today',
     empty: 'No lessons today.',
+    finished: 'No more lessons today.',
     openDiary: 'Open the diary',
     drive: '{{count}} min drive · leave by {{time}}',
+    tooFar: '{{count}} min drive · you would be {{lateMin}} min late',
     privateEntry: 'Private',
     requests_one: '{{count}} request in your Diary',
     requests_other: '{{count}} requests in your Diary',
     answerBy: 'Answer by {{time}}',
     toRecord: 'Still to record',
     comingUp: 'Coming up',
+    earlier: 'Earlier today',
   },
 };

@@ -58,6 +58,7 @@ export const diary: typeof en.diary = {
     name: 'Título',
     date: 'Fecha',
     repeat: 'Repetir',
+    repeatHint: 'Se salta los días libres que tengas previstos.',
     weeks_one: 'Solo esta vez',
     weeks_other: 'Cada semana, durante {{count}} semanas',
     place: 'Lugar (opcional)',

@@ -103,13 +103,16 @@ export const job: typeof en.job = {
   run: {
     title: 'Hoy',
     empty: 'Hoy no tienes clases.',
+    finished: 'Hoy no te quedan más clases.',
     openDiary: 'Abrir la agenda',
     drive: '{{count}} min en coche · sal antes de las {{time}}',
+    tooFar: '{{count}} min en coche · llegarías {{lateMin}} min tarde',
     privateEntry: 'Privada',
     requests_one: '{{count}} solicitud en tu Agenda',
     requests_other: '{{count}} solicitudes en tu Agenda',
     answerBy: 'Plazo para responder: {{time}}',
     toRecord: 'Por anotar',
     comingUp: 'Próximas clases',
+    earlier: 'Hecho hoy',
   },
 };

@@ -66,6 +66,7 @@ const runStop = span.extend({
   place: place.nullable(),
   travelMin: z.int().nullable(),
   leaveBy: instant.nullable(),
+  lateMin: z.int(),
 });
 export type RunStop = z.input<typeof runStop>;
 
@@ -189,7 +190,7 @@ export const availabilityEndpoints = {
     path: '/me/run',
     access: 'instructor',
     summary:
-      "A day's lessons and entries in order; today's by default. A position times the first drive.",
+      "A day's lessons and entries in order; today's by default. A position times the next drive.",
     query: queryPoint.partial().extend({ date: localDate.optional() }),
     reply: listOf(runStop),
   },

@@ -3,8 +3,10 @@ import { minuteOf } from '@dlt/domain/openTime';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
+import { DriveLine } from '@/components/DriveLine';
 import { Column, Row, Rule } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
@@ -15,7 +17,7 @@ import { useToday } from '@/hooks/useToday';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { nameOf } from '@/utils/places';
 import type { Block, Day } from './grid/layout';
-import { KIND_ICONS } from './grid/Swatch';
+import { KIND_ICONS, Swatch } from './grid/Swatch';
 import { pickedHours, RangeFields } from './RangeFields';
 import { USUAL_SHIFT } from './shifts';
 import { useApplyStroke } from './useApplyStroke';
@@ -29,7 +31,9 @@ export function DaySheet({ day, onClose }: { day: Day; onClose: () => void }): R
   const openStop = useOpenStop();
   const { date, off } = day;
   const isOver = date < useToday();
-  const blocks = [...day.blocks].sort((a, b) => a.start - b.start);
+  const blocks = day.blocks
+    .filter(({ kind }) => kind !== 'travel')
+    .sort((a, b) => a.start - b.start);
   const leaveFor = (go: () => void): void => {
     onClose();
     go();
@@ -73,17 +77,31 @@ export function DaySheet({ day, onClose }: { day: Day; onClose: () => void }): R
 }
 
 function BlockRow({ block, onOpen }: { block: Block; onOpen: (stop: RunStop) => void }): ReactNode {
-  const { t } = useTranslation();
-  const { name, hours } = useBlockWords(block);
+  const { name, what, hours } = useBlockWords(block);
   const { kind, stop } = block;
-  const where = stop?.place && nameOf(stop.place);
+  const title = `${hours} · ${name}`;
+  if (!stop) {
+    return (
+      <Row gap={14} style={styles.aside}>
+        <Swatch kind={kind} style={styles.swatch} />
+        <Text grow size="small" tone="muted">
+          {title}
+        </Text>
+      </Row>
+    );
+  }
+
+  const where = stop.place && nameOf(stop.place);
   return (
-    <ListRow
-      icon={KIND_ICONS[kind]}
-      title={`${hours} · ${name}`}
-      detail={stop && [t(`diary.kinds.${kind}`), where].filter(Boolean).join(' · ')}
-      onPress={stop && (() => onOpen(stop))}
-    />
+    <>
+      <DriveLine stop={stop} style={styles.aside} />
+      <ListRow
+        icon={KIND_ICONS[kind]}
+        title={title}
+        detail={[what, where].filter(Boolean).join(' · ')}
+        onPress={() => onOpen(stop)}
+      />
+    </>
   );
 }
 
@@ -113,3 +131,8 @@ function TimeForm({ day }: { day: Day }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  aside: { paddingLeft: 2, paddingVertical: 3 },
+  swatch: { width: 18, height: 18 },
+});

@@ -1,7 +1,6 @@
 import { daysOffForm, type DaysOff } from '@dlt/domain/contract/availability';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { announce, announceFailure } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -32,10 +31,10 @@ export function DaysOffScreen({ route }: StaticScreenProps<{ date: string }>): R
       to: date,
       title: '',
     });
-  const firstDay = useWatch({ control, name: 'from' });
-  useEffect(() => {
-    if (firstDay > getValues('to')) setValue('to', firstDay);
-  }, [firstDay, getValues, setValue]);
+
+  function keepInOrder(end: 'from' | 'to', day: string): void {
+    if (end === 'from' && day > getValues('to')) setValue('to', day);
+  }
 
   const add = handleSubmit((body) =>
     addDaysOff({ body })
@@ -49,7 +48,7 @@ export function DaysOffScreen({ route }: StaticScreenProps<{ date: string }>): R
   return (
     <Screen title={t('diary.daysOff.title')}>
       <Text tone="muted">{t('diary.daysOff.intro')}</Text>
-      <RangeFields control={control} mode="date" from="from" to="to" />
+      <RangeFields control={control} mode="date" from="from" to="to" onPick={keepInOrder} />
       <TextField
         control={control}
         name="title"

@@ -28,10 +28,11 @@ import {
   useReplacePrivateEntryMutation,
 } from '@/store/diary';
 import { useGetRunQuery } from '@/store/run';
-import { pickedHours, RangeFields } from './RangeFields';
+import { endWhenMoved, pickedHours, RangeFields } from './RangeFields';
 import { SavingScreen } from './SavingScreen';
 
 const WEEKS_OFFERED = [1, 2, 4, 8, 12, 26];
+const AN_HOUR = { from: '09:00', to: '10:00' };
 
 const { title, place } = privateEntryForm.shape;
 const entryForm = z.object({
@@ -74,17 +75,22 @@ function EntryForm({ date, entry }: { date: LocalDate; entry?: RunStop }): React
   const [replace] = useReplacePrivateEntryMutation();
   const timeOf = (instant: string): string =>
     timeOfDayAt(wallClockAt(new Date(instant), timeZone).minuteOfDay);
+  const firstHours = entry ? { from: timeOf(entry.start), to: timeOf(entry.end) } : AN_HOUR;
   const form = useValidatedForm(entryForm, {
     date,
     weeks: 1,
     title: entry?.title ?? '',
     place: entry?.place ?? null,
-    hours: entry
-      ? { from: timeOf(entry.start), to: timeOf(entry.end) }
-      : { from: '09:00', to: '10:00' },
+    hours: firstHours,
   });
   const { control } = form;
-  const chosenPlace = useWatch({ control, name: 'place' });
+  const [chosenPlace, weeks] = useWatch({ control, name: ['place', 'weeks'] });
+  const [endIsChosen, setEndIsChosen] = useState(false);
+
+  function keepLength(end: 'from' | 'to', time: string): void {
+    if (end === 'to') setEndIsChosen(true);
+    else if (time && !endIsChosen) form.setValue('hours.to', endWhenMoved(firstHours, time));
+  }
 
   function save({ date: day, hours, ...details }: z.output<typeof entryForm>): Promise<unknown> {
     const span = spanOn(day, minuteOf(hours.from), minuteOf(hours.to), timeZone);
@@ -97,12 +103,19 @@ function EntryForm({ date, entry }: { date: LocalDate; entry?: RunStop }): React
       <Text tone="muted">{t('diary.entry.intro')}</Text>
       <TextField control={control} name="title" label={t('diary.entry.name')} />
       <WhenField control={control} name="date" mode="date" label={t('diary.entry.date')} />
-      <RangeFields control={control} mode="time" from="hours.from" to="hours.to" />
+      <RangeFields
+        control={control}
+        mode="time"
+        from="hours.from"
+        to="hours.to"
+        onPick={keepLength}
+      />
       {!entry && (
         <ChoiceField
           control={control}
           name="weeks"
           label={t('diary.entry.repeat')}
+          hint={weeks === 1 ? undefined : t('diary.entry.repeatHint')}
           options={WEEKS_OFFERED.map((count) => ({
             value: count,
             label: t('diary.entry.weeks', { count }),

@@ -1,4 +1,6 @@
+import { MINUTES_PER_DAY } from '@dlt/domain/calendar';
 import { dailyHours } from '@dlt/domain/contract/availability';
+import { minuteOf, timeOfDayAt } from '@dlt/domain/openTime';
 import type { ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,17 +17,26 @@ export const pickedHours = z
 
 export const asPicked = (time: string): string => (time === '24:00' ? '00:00' : time);
 
+/** Where picked hours end when they keep their length from another start, midnight at the latest. */
+export function endWhenMoved({ from, to }: z.input<typeof pickedHours>, start: string): string {
+  const length = (minuteOf(to) || MINUTES_PER_DAY) - minuteOf(from);
+  return asPicked(timeOfDayAt(Math.min(minuteOf(start) + length, MINUTES_PER_DAY)));
+}
+
 interface RangeFieldsProps<Typed extends FieldValues, Valid> {
   control: Control<Typed, unknown, Valid>;
   mode: 'date' | 'time';
   from: Path<Typed>;
   to: Path<Typed>;
+  /** For an end that should follow the start. */
+  onPick?: (end: 'from' | 'to', value: string) => void;
 }
 
 /** Two times or two dates, side by side where they fit. */
 export function RangeFields<Typed extends FieldValues, Valid>({
   control,
   mode,
+  onPick,
   ...names
 }: RangeFieldsProps<Typed, Valid>): ReactNode {
   const { t } = useTranslation();
@@ -40,6 +51,7 @@ export function RangeFields<Typed extends FieldValues, Valid>({
             control={control}
             name={names[end]}
             mode={mode}
+            onPick={(value) => onPick?.(end, value)}
             label={t(`diary.range.${mode}.${end}`)}
           />
         </View>

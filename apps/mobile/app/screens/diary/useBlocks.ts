@@ -9,6 +9,7 @@ import type { Block } from './grid/layout';
 interface BlockWords {
   /** The learner, the entry's title, or else the kind of time. */
   name: string;
+  what: string;
   hours: string;
   spoken: string;
 }
@@ -16,10 +17,11 @@ interface BlockWords {
 export function useBlockWords({ kind, stop, start, end }: Block): BlockWords {
   const { t } = useTranslation();
   const { time, day } = useFormats();
-  const what = t(`diary.kinds.${kind}`);
+  const what =
+    stop?.lesson?.status === 'completed' ? t('common.status.completed') : t(`diary.kinds.${kind}`);
   const name = stop?.title ?? stop?.lesson?.customer?.name ?? what;
   const hours = `${time(new Date(start))}–${time(new Date(end))}`;
-  return { name, hours, spoken: `${name}, ${what}, ${day(new Date(start))}, ${hours}` };
+  return { name, what, hours, spoken: `${name}, ${what}, ${day(new Date(start))}, ${hours}` };
 }
 
 export function useOpenStop(): (stop: RunStop) => void {

@@ -5,36 +5,36 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { DriveLine } from '@/components/DriveLine';
 import { Column, Row } from '@/components/Layout';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { colours, radii } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
+import { useToday } from '@/hooks/useToday';
+
+export interface NumberedStop {
+  stop: RunStop;
+  number: number;
+}
 
 /** One stop of the day under the drive that leads to it, numbered as on the map. */
-export function RunStopCard({ stop, number }: { stop: RunStop; number: number }): ReactNode {
+export function RunStopCard({ stop, number }: NumberedStop): ReactNode {
   const { t } = useTranslation();
   const { time } = useFormats();
   const { navigate } = useNavigation();
-  const { lesson, travelMin, leaveBy } = stop;
+  const date = useToday();
+  const { lesson } = stop;
   const places = [stop.place, lesson?.dropOff].flatMap((place) => place?.label ?? []).join(' → ');
 
   function open(): void {
-    if (!lesson) navigate('Tabs', { screen: 'Diary' });
+    if (!lesson) navigate('PrivateEntry', { date, entryId: stop.id });
     else navigate(lesson.status === 'confirmed' ? 'Job' : 'Trip', { tripId: lesson.id });
   }
 
   return (
     <Column gap={8}>
-      {travelMin && leaveBy && lesson?.status !== 'completed' ? (
-        <Row gap={14} style={styles.drive}>
-          <Icon name="car-outline" size={18} colour={colours.muted} />
-          <Text size="small" tone="muted">
-            {t('job.run.drive', { count: travelMin, time: time(leaveBy) })}
-          </Text>
-        </Row>
-      ) : null}
+      <DriveLine stop={stop} style={styles.drive} />
       <Card onPress={open}>
         <Row gap={10} align="flex-start">
           <View style={styles.number}>

@@ -1,7 +1,7 @@
-import type { RunStop } from '@dlt/domain/contract/availability';
 import type { Lesson } from '@dlt/domain/contract/trips';
+import { MINUTE } from '@dlt/domain/time';
 import { useNavigation } from '@react-navigation/native';
-import { blurred } from '@dlt/domain/travel';
+import { blurred, isBehind } from '@dlt/domain/travel';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -16,10 +16,11 @@ import { Heading, Text } from '@/components/Text';
 import { TownMap } from '@/components/TownMap';
 import { useFormats } from '@/hooks/useFormats';
 import { useMyPosition } from '@/hooks/useMyPosition';
+import { useNow } from '@/hooks/useNow';
 import { useToday } from '@/hooks/useToday';
 import { useGetRunQuery } from '@/store/run';
-import { OtherDays } from './OtherDays';
-import { RunStopCard } from './RunStopCard';
+import { OtherLessons } from './OtherLessons';
+import { RunStopCard, type NumberedStop } from './RunStopCard';
 
 /** An instructor's Dashboard while they have no lesson under way. */
 export function TodaysRun({ upcoming }: { upcoming: Lesson[] }): ReactNode {
@@ -27,15 +28,23 @@ export function TodaysRun({ upcoming }: { upcoming: Lesson[] }): ReactNode {
   const formats = useFormats();
   const { navigate } = useNavigation();
   const date = useToday();
+  const now = useNow(MINUTE);
   const { position } = useMyPosition();
   const query = useGetRunQuery({ query: { date, ...(position && blurred(position)) } });
-  // The list stays in view while a new position retimes its first drive.
+  // The list stays in view while a new position retimes its next drive.
   const run = { ...query, currentData: query.data };
   const openDiary = (): void => navigate('Tabs', { screen: 'Diary' });
   const deadlines = upcoming.flatMap(({ expiresAt }) => expiresAt ?? []).sort();
 
+  const stops = (query.data?.items ?? []).map((stop, index) => ({ stop, number: index + 1 }));
+  const ahead = stops.filter(({ stop }) => !isBehind(stop, now));
+  const done = stops.filter(
+    ({ stop }) => isBehind(stop, now) && stop.lesson?.status !== 'confirmed',
+  );
+  const cardOf = (each: NumberedStop): ReactNode => <RunStopCard key={each.stop.id} {...each} />;
+
   return (
-    <MapWithSheet map={<RunMap stops={run.currentData?.items ?? []} />}>
+    <MapWithSheet map={<RunMap stops={ahead} />}>
       <Row wrap justify="space-between">
         <Heading size="title">{t('job.run.title')}</Heading>
         <Text tone="muted">
@@ -54,33 +63,35 @@ export function TodaysRun({ upcoming }: { upcoming: Lesson[] }): ReactNode {
         </Card>
       ) : null}
       <Loaded query={run} rows={2}>
-        {({ items }) =>
-          items.length > 0 ? (
-            items.map((stop, index) => <RunStopCard key={stop.id} stop={stop} number={index + 1} />)
+        {() =>
+          ahead.length > 0 ? (
+            ahead.map(cardOf)
           ) : (
             <>
-              <Text tone="muted">{t('job.run.empty')}</Text>
+              <Text tone="muted">{t(stops.length > 0 ? 'job.run.finished' : 'job.run.empty')}</Text>
               <Button variant="outlined" label={t('job.run.openDiary')} onPress={openDiary} />
             </>
           )
         }
       </Loaded>
-      <OtherDays lessons={upcoming} today={date} />
+      <OtherLessons lessons={upcoming} now={now} />
+      {done.length > 0 && <Heading>{t('job.run.earlier')}</Heading>}
+      {done.map(cardOf)}
     </MapWithSheet>
   );
 }
 
-function RunMap({ stops }: { stops: RunStop[] }): ReactNode {
+function RunMap({ stops }: { stops: NumberedStop[] }): ReactNode {
   const { t } = useTranslation();
   return (
     <TownMap
       label={t('job.map.run')}
       me={useMyPosition().position}
-      pins={stops.flatMap(({ place }, index) =>
-        place ? { kind: 'stop', point: place, text: String(index + 1) } : [],
+      pins={stops.flatMap(({ stop: { place }, number }) =>
+        place ? { kind: 'stop', point: place, text: String(number) } : [],
       )}
       line={stops
-        .flatMap(({ place, lesson }) => [place, lesson?.dropOff])
+        .flatMap(({ stop }) => [stop.place, stop.lesson?.dropOff])
         .filter((place) => !!place)}
     />
   );

@@ -187,6 +187,16 @@ describe('private entries', () => {
     expect(await entries()).toMatchObject([{ title: 'Test' }]);
   });
 
+  test('do not repeat on days off', async ({ town }) => {
+    const { api } = await town.instructor();
+    await api.addDaysOff({ body: { from: '2027-01-18', to: '2027-01-22' } });
+    await api.addPrivateEntry({ body: { ...during('10:00', '11:00'), title: 'Pupil', weeks: 3 } });
+
+    const entriesOn = async (date) => (await api.getRun({ query: { date } })).items;
+    expect(await entriesOn('2027-01-19')).toEqual([]);
+    expect(await entriesOn('2027-01-26')).toMatchObject([{ title: 'Pupil' }]);
+  });
+
   test('repeat in every week or none, and name the lesson in the way', async ({ town }) => {
     const instructor = await town.instructor();
     await workTuesdays(instructor, '09:00', '17:00');

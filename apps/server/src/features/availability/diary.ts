@@ -12,7 +12,7 @@ import { selectRequests } from './commitmentQueries';
 import { listDaysOff } from './daysOff';
 import { selectWeeklyHours } from './hoursQueries';
 import { withStartAndEnd } from './rowSpans';
-import { planDays, type PlannedStop } from './run';
+import { planDays, settingOutFrom, type PlannedStop } from './run';
 import { selectSlots } from './slotQueries';
 
 type Week = z.output<typeof availabilityEndpoints.getDiary.reply>;
@@ -30,7 +30,9 @@ export async function runOf(
   actor: Actor,
   { date = todayIn(ctx), lat, lon }: z.output<typeof availabilityEndpoints.getRun.query>,
 ): Promise<Week['stops']> {
-  return stopViews(ctx, actor, await planDays(ctx, actor.id, date, date, givenPoint(lat, lon)));
+  const run = await planDays(ctx, actor.id, date);
+  const here = givenPoint(lat, lon);
+  return stopViews(ctx, actor, here ? settingOutFrom(ctx, here, run) : run);
 }
 
 export async function weekOf(ctx: Context, actor: Actor, date = todayIn(ctx)): Promise<Week> {

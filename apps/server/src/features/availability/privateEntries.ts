@@ -1,6 +1,6 @@
 import { wallClockAt, weeksAfter } from '@dlt/domain/calendar';
 import type { privateEntryForm } from '@dlt/domain/contract/availability';
-import { spanOf, type Span } from '@dlt/domain/spans';
+import { overlaps, spanOf, type Span } from '@dlt/domain/spans';
 import { between, DAY, plus } from '@dlt/domain/time';
 import type { z } from 'zod';
 import type { EntryRow } from '../../db/schema/availability';
@@ -11,6 +11,7 @@ import type { Context, Tx } from '../../runtime/context';
 import { requireWithinRegion } from '../places/withinRegion';
 import { deleteEntry, insertEntry, selectEntries } from './commitmentQueries';
 import { DIARY_REACH, editDiary, requireUnbooked, requireWithinReach } from './editing';
+import { selectDaysOff } from './hoursQueries';
 import { commitmentChanged } from './reaction';
 import { entryTooLong, overlap } from './refusals';
 import { columnsOf, spanOfRow, withStartAndEnd, type WithStartAndEnd } from './rowSpans';
@@ -55,7 +56,7 @@ async function repeatsOf({ db, region }: Tx, entry: EntryRow): Promise<EntryRow[
   );
 }
 
-/** Enters every week or none, and answers with the first. */
+/** Enters every week or none, and answers with the first. Repeats pass over days off. */
 export function addEntry(
   ctx: Context,
   actor: Actor,
@@ -63,13 +64,12 @@ export function addEntry(
 ): Promise<Entry> {
   return editDiary(ctx, actor, async (tx) => {
     const first = await enter(tx, actor.id, form);
+    const daysOff = (await selectDaysOff(tx.db, actor.id, form.start)).map(spanOfRow);
     for (let week = 1; week < weeks; week++) {
       const start = weeksAfter(form.start, week, tx.region.timeZone);
-      await enter(tx, actor.id, {
-        ...form,
-        start,
-        end: plus(start, between(form.start, form.end)),
-      });
+      const end = plus(start, between(form.start, form.end));
+      if (daysOff.some((off) => overlaps(off, spanOf(start, end)))) continue;
+      await enter(tx, actor.id, { ...form, start, end });
     }
     return first;
   });

@@ -34,6 +34,33 @@ test('the first drive is timed from the phone, or else from the middle of town',
   expect(await runFrom(town.place(-3.3, 0))).toMatchObject([{ leaveBy: at('08:41') }]);
 });
 
+test('later in the day, the phone times the next drive and no other', async ({ town }) => {
+  const instructor = await openInstructor(town);
+  for (const time of ['09:00', '14:00', '16:00']) {
+    const lesson = await book(town, instructor, time, { pickup: town.place(3.3, 0) });
+    await setStatus(instructor, lesson, 'confirmed');
+  }
+  await town.advanceTo(at('12:00'));
+
+  const { lat, lon } = town.place(-3.3, 0);
+  const { items } = await instructor.api.getRun({ query: { lat, lon } });
+  expect(items.map(({ leaveBy }) => leaveBy)).toEqual([at('08:50'), at('13:41'), at('16:00')]);
+});
+
+test('a private entry that leaves no time for the drive says how late it makes each stop', async ({
+  town,
+}) => {
+  const instructor = await openInstructor(town);
+  await book(town, instructor, '09:00', { pickup: town.place(3.3, 0) });
+  await book(town, instructor, '11:15', { pickup: town.place(3.3, 0) });
+  await instructor.api.addPrivateEntry({
+    body: { ...during('10:00', '11:00'), title: 'Test', place: town.place(-3.3, 0) },
+  });
+
+  const { items } = await instructor.api.getRun({ query: { date: TUESDAY } });
+  expect(items.map(({ lateMin }) => lateMin)).toEqual([0, 19, 4]);
+});
+
 test("one request gives the week, and other weeks' requests too", async ({ town }) => {
   const instructor = await openInstructor(town);
   await instructor.api.addSlot({ body: during('09:00', '10:00', '2027-02-02') });

@@ -2,7 +2,7 @@ import { dateAt, type LocalDate } from '@dlt/domain/calendar';
 import type { Place } from '@dlt/domain/contract/values';
 import type { Point } from '@dlt/domain/geo';
 import { wholeDays } from '@dlt/domain/openTime';
-import { planRun, routeOf, type Approach, type Commitment } from '@dlt/domain/travel';
+import { isBehind, planRun, routeOf, type Approach, type Commitment } from '@dlt/domain/travel';
 import type { TripRow } from '../../db/schema/trips';
 import type { Context } from '../../runtime/context';
 import { selectEntries, selectLessons, selectServiceArea } from './commitmentQueries';
@@ -20,19 +20,18 @@ export type PlannedStop = Stop & Approach;
 
 /**
  * The lessons and private entries of these dates in order, each with the drive that leads to it.
- * A day begins at `here`, or else in the middle of the area that the instructor serves.
+ * A day begins in the middle of the area that the instructor serves.
  */
 export async function planDays(
   { db, region, settings }: Context,
   instructorId: string,
   from: LocalDate,
   to = from,
-  here: Point | null = null,
 ): Promise<PlannedStop[]> {
   const days = wholeDays(from, to, region.timeZone);
   const lessons = await selectLessons(db, instructorId, days);
   const entries = await selectEntries(db, instructorId, days);
-  const base = here ?? (await selectServiceArea(db, instructorId)) ?? region.centre;
+  const base = (await selectServiceArea(db, instructorId)) ?? region.centre;
 
   const timeOf = (row: Pick<TripRow, 'id' | 'startsAt' | 'endsAt'>) => ({
     ...spanOfRow(row),
@@ -58,4 +57,15 @@ export async function planDays(
   const dates = [...new Set(stops.map(({ date }) => date))].sort();
   const stopsOn = (date: LocalDate): Stop[] => stops.filter((stop) => stop.date === date);
   return dates.flatMap((date) => planRun(stopsOn(date), base, settings));
+}
+
+/** Times the next drive from `here`, as the instructor may have gone anywhere since the last stop. */
+export function settingOutFrom(
+  { clock, settings }: Context,
+  here: Point,
+  run: PlannedStop[],
+): PlannedStop[] {
+  const ahead = run.filter((stop) => !isBehind(stop, clock.now()));
+  const retimed = planRun(ahead, here, settings);
+  return run.map((stop) => retimed.find(({ id }) => id === stop.id) ?? stop);
 }

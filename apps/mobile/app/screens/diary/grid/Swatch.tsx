@@ -5,26 +5,21 @@ import { Icon, type IconName } from '@/components/Icon';
 import { colours } from '@/constants/theme';
 import type { BlockKind } from './layout';
 
-export const KIND_ICONS = {
-  open: 'time-outline',
+export const KIND_ICONS: Partial<Record<BlockKind, IconName>> = {
   requested: 'hourglass-outline',
   confirmed: 'checkmark-outline',
   private: 'lock-closed-outline',
-  travel: 'car-outline',
-} satisfies Record<BlockKind, IconName>;
+};
 
 /** The look of one kind of time. Each has an icon, an edge or a pattern as well as a colour. */
 export function Swatch({ kind, style, children }: ViewProps & { kind: BlockKind }): ReactNode {
+  const icon = KIND_ICONS[kind];
   return (
     <View style={[styles.swatch, styles[kind], style]}>
       {kind === 'travel' && <Stripes />}
       {children}
-      {kind !== 'travel' && kind !== 'open' && (
-        <Icon
-          name={KIND_ICONS[kind]}
-          size={13}
-          colour={kind === 'confirmed' ? colours.paper : colours.ink}
-        />
+      {icon && (
+        <Icon name={icon} size={13} colour={kind === 'confirmed' ? colours.paper : colours.ink} />
       )}
     </View>
   );

@@ -1,5 +1,6 @@
-import { dateAt, type LocalDate } from '@dlt/domain/calendar';
+import { dateAt, endOfDay } from '@dlt/domain/calendar';
 import type { Lesson } from '@dlt/domain/contract/trips';
+import { lessonEnd } from '@dlt/domain/jobTimes';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,21 +14,21 @@ import { useFormats } from '@/hooks/useFormats';
 const SHOWN_AHEAD = 3;
 
 /** Confirmed lessons that were never started, and the next few after today. */
-export function OtherDays({ lessons, today }: { lessons: Lesson[]; today: LocalDate }): ReactNode {
+export function OtherLessons({ lessons, now }: { lessons: Lesson[]; now: Date }): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useRegion();
   const confirmed = lessons.filter(({ status }) => status === 'confirmed');
-  const dayOf = ({ start }: Lesson): LocalDate => dateAt(new Date(start), timeZone);
+  const midnight = endOfDay(dateAt(now, timeZone), timeZone);
 
   return (
     <>
       <Lessons
         title={t('job.run.toRecord')}
-        lessons={confirmed.filter((lesson) => dayOf(lesson) < today)}
+        lessons={confirmed.filter((lesson) => lessonEnd(lesson) <= now)}
       />
       <Lessons
         title={t('job.run.comingUp')}
-        lessons={confirmed.filter((lesson) => dayOf(lesson) > today).slice(0, SHOWN_AHEAD)}
+        lessons={confirmed.filter(({ start }) => new Date(start) >= midnight).slice(0, SHOWN_AHEAD)}
       />
     </>
   );
