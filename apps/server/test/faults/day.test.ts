@@ -3,7 +3,7 @@ import { DAY, MINUTE } from '@dlt/domain/time';
 import { expect } from 'vitest';
 import { standInSettings } from '../../src/demo/standInSettings';
 import { test as base } from '../town';
-import { Day } from './day/day';
+import { AFTER_HOURS_INTERVAL, Day } from './day/day';
 import { departures, MOVES_IN } from './day/lives';
 import { watching } from './day/positions';
 import { demand } from './day/trips';
@@ -35,7 +35,7 @@ async function audit({ town, tally }) {
 
 async function* audits(day) {
   for (;;) {
-    yield 2 * MINUTE;
+    yield day.closed ? AFTER_HOURS_INTERVAL : 2 * MINUTE;
     await audit(day);
   }
 }

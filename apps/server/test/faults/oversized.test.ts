@@ -2,9 +2,10 @@ import { request } from 'node:http';
 import { pipeline, Readable } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
 import pidusage from 'pidusage';
-import { expect, onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { picture } from '../applications';
-import { customerOn, test } from '../machine';
+import { customerOn } from '../machine';
+import { startBuiltServer } from '../processes';
 
 const MB = 2 ** 20;
 const HEAP_CAP_MB = 192;
@@ -59,10 +60,11 @@ async function growthDuring({ child }, work) {
   return Math.max(...readings) - readings[0];
 }
 
-test('oversized input is refused early, by a server with little memory', async ({ start }) => {
+test('oversized input is refused early, by a server with little memory', async () => {
   vi.stubEnv('NODE_OPTIONS', `--max-old-space-size=${HEAP_CAP_MB}`);
   onTestFinished(() => vi.unstubAllEnvs());
-  const server = await start('stand-in', '--empty');
+  const server = await startBuiltServer('stand-in', '--empty');
+  onTestFinished(() => server.stop('SIGKILL'));
   const { token, api } = await customerOn(server);
   const signedIn = { authorization: `Bearer ${token}` };
   const poster = new FormData();

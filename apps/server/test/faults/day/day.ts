@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@dlt/domain/contract';
-import { SECOND } from '@dlt/domain/time';
+import { MINUTE, SECOND } from '@dlt/domain/time';
 import { mapValues, minBy } from 'es-toolkit';
 import { expect } from 'vitest';
 import { trips } from '../../../src/db/schema/trips';
@@ -8,6 +8,8 @@ import { newDice, Tally } from '../run';
 
 const TICK = 10 * SECOND;
 const LOST_REPLIES = 0.1;
+/** The last lessons take hours in which little happens, and those would be most of a short run. */
+export const AFTER_HOURS_INTERVAL = 5 * MINUTE;
 
 /** A town's people, and their stories: async generators that yield how long to wait. */
 export class Day {

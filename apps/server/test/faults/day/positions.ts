@@ -4,6 +4,7 @@ import { eq, isNotNull } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { trips } from '../../../src/db/schema/trips';
 import { allowing } from '../run';
+import { AFTER_HOURS_INTERVAL } from './day';
 
 /** Far fewer pings than real phones send, and still often enough for dispatch. */
 const PING_INTERVAL = 50 * SECOND;
@@ -97,7 +98,7 @@ export async function* watching(day) {
   for (;;) {
     await sendPings(day, fixes);
     // Looking later lets trips and links change under the stored fixes.
-    yield PING_INTERVAL;
+    yield day.closed ? AFTER_HOURS_INTERVAL : PING_INTERVAL;
     const owners = [...day.people.values()].filter(({ link }) => link);
     await lookAtOwner(day, fixes, day.dice.pick(owners));
     for (const watched of day.recentTrips) {
