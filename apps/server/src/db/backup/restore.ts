@@ -5,16 +5,11 @@ import type { Db } from '../database';
 import { FolderInUse } from '../embedded/folderLock';
 import { migrate } from '../migrations';
 import { openDatabase } from '../open';
+import { bulkLoad } from './bulkLoad';
 import { rowsOf, verifiedHeader } from './format';
 import { tableNames } from './tables';
 
 const CHARACTERS_PER_INSERT = 4_000_000;
-
-const FOREIGN_KEYS = sql`
-  select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
-    format('alter table %s add constraint %I %s', conrelid::regclass, conname,
-      pg_get_constraintdef(oid)) as add
-  from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`;
 
 const COUNTERS = sql`
   select format('select setval(pg_get_serial_sequence(%1$L, %2$L), max(%2$I)) from %1$I',
@@ -65,11 +60,9 @@ async function insert(db: Db, { table, rows }: Batch): Promise<void> {
 }
 
 async function load(db: Db, file: string): Promise<void> {
-  // With the foreign keys set aside until the end, tables can come in any order.
-  const foreignKeys = await db.execute<{ drop: string; add: string }>(FOREIGN_KEYS);
-  for (const { drop } of foreignKeys.rows) await db.execute(drop);
-  for await (const batch of batchesOf(file)) await insert(db, batch);
-  for (const { add } of foreignKeys.rows) await db.execute(add);
+  await bulkLoad(db, async () => {
+    for await (const batch of batchesOf(file)) await insert(db, batch);
+  });
 
   const counters = await db.execute<{ resume: string }>(COUNTERS);
   for (const { resume } of counters.rows) await db.execute(resume);
