@@ -30,6 +30,11 @@ test('9. A family member who accepts sees the live location, and then "Sharing p
   await expect(viewer.getByText('Position of their phone')).toBeVisible();
   await openTab(owner, 'Home');
   await tap(owner, 'Sharing your location with Sample Parent');
+  await tap(owner, 'Invite someone');
+  await expect(owner.getByRole('dialog')).toBeVisible();
+  await owner.goBack();
+  await expect(owner.getByRole('dialog')).toBeHidden();
+  await openTab(owner, 'Family');
 
   const sharing = owner.getByRole('switch', { name: 'Sample Parent' });
   await sharing.click();

@@ -5,7 +5,8 @@ import {
   type BottomSheetBackgroundProps,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -48,6 +49,9 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
   useEffect(() => modal.current?.present(), []);
+  // A banner or the browser's Back can bring another screen to the front.
+  const screen = use(NavigationContext);
+  useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose]);
 
   return (
     <BottomSheetModal
