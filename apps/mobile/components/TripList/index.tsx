@@ -17,19 +17,21 @@ import {
 
 const PERIODS = ['upcoming', 'past'] as const;
 
-type ListRoutes = { list: { when?: (typeof PERIODS)[number] } | undefined };
+type Period = (typeof PERIODS)[number];
+type ListRoutes = { list: { when?: Period } | undefined };
 
 interface TripListProps {
   side: Side;
+  opensOn?: Period;
   /** What to offer when the list is empty. */
   actions?: ReactNode;
 }
 
 /** One side's lessons and rides. It fills a `bleed` screen. */
-export function TripList({ side, actions }: TripListProps): ReactNode {
+export function TripList({ side, opensOn = 'upcoming', actions }: TripListProps): ReactNode {
   const { t } = useTranslation();
   // Kept in the route, so that arriving with a new booking starts at Upcoming again.
-  const when = useRoute<RouteProp<ListRoutes>>().params?.when ?? 'upcoming';
+  const when = useRoute<RouteProp<ListRoutes>>().params?.when ?? opensOn;
   const navigation = useNavigation<NavigationProp<ListRoutes>>();
   const trips = useTripPagesInfiniteQuery({ query: { when, side, limit: 20 } });
 

@@ -16,7 +16,7 @@ export const family = {
     lockedHelp: 'Too many wrong codes were entered. Invite this number again to get a new code.',
     copy: 'Copy the code',
     passOn:
-      'We send no message, so give them this code yourself. They sign in with this number and enter it under Family by {{until}}.',
+      'We send no message, so give them this code yourself. With this number in their profile, they enter it under Family by {{until}}.',
   },
   accept: {
     invited: 'You are invited to follow someone',
@@ -61,6 +61,8 @@ export const family = {
     pausedHelp: 'The map comes back by itself when they share again.',
     waiting: 'Waiting for their phone to send a position.',
     source: { phone: 'Position of their phone', car: 'Position of the car' },
+    awaiting: { ride: 'Waiting for a taxi', lesson: 'Waiting for their instructor' },
+    aboard: { ride: 'In a taxi', lesson: 'In a lesson' },
     noTrip: 'Not on a trip',
     ended: 'This location is no longer shared with you.',
   },

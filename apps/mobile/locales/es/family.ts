@@ -19,7 +19,7 @@ export const family: typeof en.family = {
       'Se han escrito demasiados códigos incorrectos. Vuelve a invitar a este número para obtener otro.',
     copy: 'Copiar el código',
     passOn:
-      'No enviamos ningún mensaje, así que dale tú este código. Debe entrar con este número y escribirlo en Familia antes del {{until}}.',
+      'No enviamos ningún mensaje, así que dale tú este código. Con este número en su perfil, debe escribirlo en Familia antes del {{until}}.',
   },
   accept: {
     invited: 'Alguien te invita a seguir su ubicación',
@@ -65,6 +65,8 @@ export const family: typeof en.family = {
     pausedHelp: 'El mapa volverá solo cuando comparta de nuevo.',
     waiting: 'Esperando a que su teléfono envíe una ubicación.',
     source: { phone: 'Ubicación de su teléfono', car: 'Ubicación del coche' },
+    awaiting: { ride: 'Esperando un taxi', lesson: 'Esperando a su instructor' },
+    aboard: { ride: 'En un taxi', lesson: 'En una clase' },
     noTrip: 'Sin viaje en curso',
     ended: 'Esta ubicación ya no se comparte contigo.',
   },

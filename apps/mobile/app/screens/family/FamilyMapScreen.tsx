@@ -58,11 +58,12 @@ function LiveView({ linkId }: { linkId: string }): ReactNode {
 
 function OwnerMap({ position, trip }: Whereabouts): ReactNode {
   const { t } = useTranslation();
-  const pins: MapPin[] = [];
-  if (trip?.pickup) pins.push({ kind: 'pickup', point: trip.pickup });
-  if (trip?.destination) pins.push({ kind: 'destination', point: trip.destination });
   // Not by the position's source: aboard, the phone and the car take turns at being the fresher.
   const aboard = trip !== null && ABOARD.includes(trip.status);
+  const pins: MapPin[] = [];
+  if (trip?.pickup && !(aboard && trip.destination))
+    pins.push({ kind: 'pickup', point: trip.pickup });
+  if (trip?.destination) pins.push({ kind: 'destination', point: trip.destination });
   if (position && !aboard) pins.push({ kind: 'person', point: position });
   return <TownMap label={t('family.map.label')} pins={pins} car={aboard ? position : null} />;
 }
@@ -72,7 +73,13 @@ function TripSummary({ position, trip }: Whereabouts): ReactNode {
   return (
     <>
       <Row wrap justify="space-between">
-        <Heading>{t(trip ? `common.tripKind.${trip.kind}` : 'family.map.noTrip')}</Heading>
+        <Heading>
+          {t(
+            trip
+              ? `family.map.${ABOARD.includes(trip.status) ? 'aboard' : 'awaiting'}.${trip.kind}`
+              : 'family.map.noTrip',
+          )}
+        </Heading>
         {trip && <StatusBadge kind={trip.kind} status={trip.status} />}
       </Row>
       <Text size="small" tone="muted">

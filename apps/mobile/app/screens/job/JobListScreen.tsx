@@ -12,6 +12,8 @@ export function JobListScreen(): ReactNode {
     <Screen bleed title={t('shell.tabs.Jobs')}>
       <TripList
         side="provider"
+        // Rides are not booked ahead, and the one under way is on the Dashboard.
+        opensOn="past"
         actions={
           <Button variant="outlined" label={t('job.openDashboard')} onPress={showDashboard} />
         }

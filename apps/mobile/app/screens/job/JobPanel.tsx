@@ -75,9 +75,10 @@ function JobMap({ trip }: { trip: Trip }): ReactNode {
       skip: !BEFORE_PICKUP.includes(trip.status),
     },
   ).currentData?.position;
+  const nextStop = nextStopOf(trip);
   const dropOff = lastStopOf(trip);
   const pins = [
-    trip.pickup && ({ kind: 'pickup', point: trip.pickup } as const),
+    nextStop === trip.pickup && trip.pickup && ({ kind: 'pickup', point: trip.pickup } as const),
     dropOff && ({ kind: 'destination', point: dropOff } as const),
     customer && ({ kind: 'person', point: customer } as const),
   ];
@@ -87,7 +88,7 @@ function JobMap({ trip }: { trip: Trip }): ReactNode {
       label={t(customer ? 'job.map.withCustomer' : 'job.map.job')}
       car={car}
       pins={pins.filter((pin) => !!pin)}
-      fit={[car, nextStopOf(trip), customer].filter((point) => !!point)}
+      fit={[car, nextStop, customer].filter((point) => !!point)}
     />
   );
 }
