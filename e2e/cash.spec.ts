@@ -19,6 +19,7 @@ test('a driver records the cash of a ride that closed itself, and later marks it
   await expect(page.getByText('£10.00 of £12.50')).toBeVisible();
 
   await tap(page, 'Mark paid');
+  await expect(page.getByLabel('Cash received')).toHaveValue('2.50');
   await tap(page, 'Save');
   await expect(page.getByText('£12.50 of £12.50')).toBeVisible();
   await expect(page.getByText('Nobody owes you anything.')).toBeVisible();

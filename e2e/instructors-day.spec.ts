@@ -22,7 +22,7 @@ test("an instructor works through the day's lessons", async ({ town, phone }) =>
   const page = await phone(instructor, { at: town.place(-1, 0) });
   async function later(milliseconds) {
     await town.advance(milliseconds);
-    await page.reload();
+    await page.goto(`${town.url}/app/dashboard`);
   }
 
   await test.step('setting off four hours early is questioned, and can be undone', async () => {
@@ -36,6 +36,7 @@ test("an instructor works through the day's lessons", async ({ town, phone }) =>
 
   await test.step('a lesson starts with its code and ends with its cash', async () => {
     await later(4 * HOUR);
+    await tap(page, /Sample Ann/);
     for (const step of [/^En route/, 'Arrived', 'Start lesson']) await swipe(page, step);
     await page.getByRole('textbox', { name: 'Code' }).fill('12');
     await tap(page, 'Start');
@@ -50,6 +51,13 @@ test("an instructor works through the day's lessons", async ({ town, phone }) =>
     await tap(page, 'Complete lesson');
     await expect(button(page, /Sample (Ann|Bo|Cy)/)).toHaveText([/Bo/, /Cy/, /Completed.*Ann/]);
     expect((await first()).cashReceived).toBe(35);
+
+    await tap(page, /Sample Ann/);
+    await tap(page, 'Correct the cash');
+    await page.getByLabel('Cash received').fill('45');
+    await sees(page, 'That is £5.00 more than is due.');
+    await tap(page, 'Save');
+    await expect.poll(first).toMatchObject({ cashReceived: 45 });
   });
 
   await test.step('a lesson given without a tap is recorded afterwards', async () => {

@@ -4,6 +4,9 @@ import type { Place } from '@dlt/domain/contract/values';
 export const startOf = (trip: Trip): string =>
   trip.kind === 'lesson' ? trip.start : trip.requestedAt;
 
+export const quoteOf = (trip: Trip): number =>
+  trip.kind === 'lesson' ? trip.priceCash : trip.fareEstimate;
+
 /** Null for a ride whose driver has not entered the fare. */
 export const cashDueOf = (trip: Trip): number | null =>
   trip.kind === 'lesson' ? trip.priceCash : trip.fareCash;

@@ -82,8 +82,13 @@ function CashForm({ amount, asksFare, saveLabel, onSave, onClose }: CashSheetPro
         />
       )}
       <TextField {...entry} name="cashReceived" label={t('job.cash.received')} />
-      {short > 0 && (
-        <Callout signal="warning" message={t('job.cash.short', { amount: money(short) })} />
+      {due > 0 && short !== 0 && (
+        <Callout
+          signal="warning"
+          message={t(short > 0 ? 'job.cash.short' : 'job.cash.over', {
+            amount: money(Math.abs(short)),
+          })}
+        />
       )}
       <Button online label={saveLabel} busy={formState.isSubmitting} onPress={save} />
     </>

@@ -10,5 +10,7 @@ export const cash = {
   markPaid: 'Mark paid',
   record: 'Record cash',
   recordTitle: 'All the cash for this trip',
+  restTitle: 'Collect the rest',
+  correct: 'Correct the cash',
   export: 'Export all as CSV',
 };

@@ -84,6 +84,7 @@ export const job = {
     range: 'From {{min}} to {{max}}',
     received: 'Cash received',
     short: 'That is {{amount}} short. You will both see it as owed.',
+    over: 'That is {{amount}} more than is due.',
     complete: { lesson: 'Complete lesson', ride: 'Complete ride' },
     recorded: 'Completed, with {{amount}} received.',
   },

@@ -12,5 +12,7 @@ export const cash: typeof en.cash = {
   markPaid: 'Marcar como pagado',
   record: 'Anotar efectivo',
   recordTitle: 'Todo el efectivo de este servicio',
+  restTitle: 'Cobra lo que falta',
+  correct: 'Corregir el efectivo',
   export: 'Exportar todo en CSV',
 };

@@ -86,6 +86,7 @@ export const job: typeof en.job = {
     range: 'De {{min}} a {{max}}',
     received: 'Efectivo recibido',
     short: 'Faltan {{amount}}. Constará como pendiente para ambos.',
+    over: 'Son {{amount}} más de lo que hay que cobrar.',
     complete: { lesson: 'Terminar clase', ride: 'Terminar viaje' },
     recorded: 'Terminado. Has recibido {{amount}}.',
   },

@@ -10,8 +10,10 @@ import { BookAgain } from '@/components/BookAgain';
 import { Button } from '@/components/Button';
 import { CancelTripSheet } from '@/components/CancelTripSheet';
 import { Column } from '@/components/Layout';
+import { RecordCash } from '@/components/RecordCash';
 import { Text } from '@/components/Text';
 import { useNow } from '@/hooks/useNow';
+import { cashDueOf, quoteOf } from '@/utils/trips';
 import type { Purpose } from '../lesson/useBooking';
 
 export function TripActions({ trip }: { trip: Trip }): ReactNode {
@@ -33,6 +35,17 @@ export function TripActions({ trip }: { trip: Trip }): ReactNode {
       )}
       {trip.kind === 'lesson' && side === 'customer' && <LearnerActions {...trip} />}
       <BookAgain trip={trip} />
+      {side === 'provider' && status === 'completed' && (
+        <RecordCash
+          correctable
+          entry={{
+            tripId,
+            quote: quoteOf(trip),
+            cashDue: cashDueOf(trip),
+            cashReceived: trip.cashReceived,
+          }}
+        />
+      )}
       {mayMove(trip, 'cancelled', side) && (
         <Button
           online

@@ -6,6 +6,7 @@ import { announce } from '@/components/Banner';
 import { CashSheet } from '@/components/CashSheet';
 import type { SheetProps } from '@/components/Sheet';
 import { useFormats } from '@/hooks/useFormats';
+import { quoteOf } from '@/utils/trips';
 import { useMove } from './useMove';
 import { useShowDashboard } from './useShowDashboard';
 
@@ -28,7 +29,7 @@ export function CompletionSheet({
     <CashSheet
       {...sheet}
       title={t('job.cash.title')}
-      amount={trip.kind === 'ride' ? trip.fareEstimate : trip.priceCash}
+      amount={quoteOf(trip)}
       asksFare={trip.kind === 'ride'}
       saveLabel={t(`job.cash.complete.${trip.kind}`)}
       onSave={complete}
