@@ -19,10 +19,17 @@ import { TypedDetail, type TypedField } from './TypedDetail';
 
 const FIELDS_BY_PHOTO: Record<PhotoKind, TypedField[]> = {
   portrait: ['name'],
-  licence: ['name', 'licenceNo', 'licenceExpires'],
+  licence: ['licenceNo', 'licenceExpires'],
   certificate: ['certificateNo', 'certificateExpires'],
   insurance: ['insuranceExpires'],
   vehicle: ['plate', 'make', 'model', 'colour', 'carClass', 'customType', 'transmission', 'seats'],
+};
+
+/** What a document must also bear out. Their flags show once, under their own photo. */
+const REPEATED_BY_PHOTO: Partial<Record<PhotoKind, TypedField[]>> = {
+  licence: ['name'],
+  certificate: ['name'],
+  insurance: ['name', 'plate'],
 };
 
 /** One photo beside the typed details that it should bear out. */
@@ -42,6 +49,13 @@ export function Evidence({ file, photo }: { file: ProviderFile; photo: PhotoKind
             <Heading>{title}</Heading>
           </Row>
           <Row wrap gap={12} align="flex-start">
+            {REPEATED_BY_PHOTO[photo]?.map((field) => (
+              <TypedDetail
+                key={field}
+                file={{ ...file, changes: [], duplicates: [] }}
+                field={field}
+              />
+            ))}
             {FIELDS_BY_PHOTO[photo].map((field) => (
               <TypedDetail
                 key={field}

@@ -20,7 +20,7 @@ interface TypedDetailProps {
   file: ProviderFile;
   field: TypedField;
   /** Shares its line with another. */
-  short: boolean;
+  short?: boolean;
 }
 
 /** One value of an application, with what it was before and who else holds it. */
