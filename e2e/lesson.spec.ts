@@ -29,6 +29,10 @@ test('a lesson is held, paid short, rated and booked again', async ({ town, phon
     await tap(learner, 'Book again');
     await tap(learner, 'Confirm');
     await expect(button(learner, /18 Jan, 10:30 Requested 90 min/)).toBeVisible();
+
+    await learner.goto(`${town.url}/app/bookings?when=past`);
+    await tap(learner, 'Book again');
+    await sees(learner, 'You have already booked a lesson for Mon 18 Jan, 10:30.');
   });
 });
 
@@ -60,10 +64,15 @@ test('a learner narrows the list, and a pickup that cannot be reached in time ge
   await page.getByLabel('Most per hour').fill('£35');
   await tap(page, 'Apply');
   await tap(page, 'Clear filters');
+  await select(page, 'Day', 'Sat 16 Jan');
 
   await tap(page, /Sample Instructor/);
   await tap(page, 'Choose a time');
+  await expect(page.getByRole('radio', { name: /^Saturday/ })).toBeChecked();
+  await choose(page, /^Monday/);
   await choose(page, /^10:00.*Nearby/);
+  await tap(page, 'Continue');
+  await page.goBack();
   await tap(page, 'Continue');
   await expect(page.getByLabel(/^Note/)).toHaveValue('Top bell');
   await tap(page, /^Pickup/);
@@ -78,6 +87,7 @@ test('a learner narrows the list, and a pickup that cannot be reached in time ge
   await tap(page, /10:15 Requested/);
   await tap(page, 'Change pickup or note');
   await expect(page.getByLabel(/^Note/)).toHaveValue('Main gate');
+  await expect(button(page, 'Confirm')).toBeDisabled();
   await tap(page, /^Different drop-off/);
   await tap(page, /^Flat/);
   await tap(page, 'Confirm');

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { Tappable, type TappableProps } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { colours, TOUCH_TARGET } from '@/constants/theme';
+import { colours, GUTTER, TOUCH_TARGET } from '@/constants/theme';
 
 interface ChipProps extends Omit<TappableProps, 'children'> {
   label: string;
@@ -60,7 +60,23 @@ export function ChipChoice<Value>({
   );
 }
 
+/** Keeps chips on one line, which scrolls through its parent's gutters. */
+export function ChipStrip({ children }: PropsWithChildren): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.line}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
+  line: { gap: 6, paddingHorizontal: GUTTER },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

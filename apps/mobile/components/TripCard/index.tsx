@@ -27,7 +27,7 @@ export const TripCard = memo(function TripCard({ trip }: { trip: Trip }): ReactN
   const stops = [trip.pickup, lastStopOf(trip)].flatMap((stop) => stop?.label ?? []);
 
   return (
-    <Card highlighted={ACTIVE.includes(trip.status)}>
+    <Card highlighted={ACTIVE.includes(trip.status)} style={{ gap: 12 }}>
       <Tappable
         style={{ gap: 8 }}
         onPress={() =>

@@ -57,6 +57,8 @@ export const booking = {
   mustAcceptAgain: 'The instructor must accept the new time, and your present one is given up.',
   unreachable: 'The instructor cannot fit in the drive for that place on {{time}}.',
   notFree: '{{time}} is not free.',
+  alreadyYours: 'You have already booked a lesson for {{time}}.',
+  seeIt: 'See that booking',
   nearest: 'These are the nearest free starts.',
   noneNear: 'Nothing else is free that week.',
   allTimes: 'See all times',

@@ -1,3 +1,4 @@
+import { localDate } from '@dlt/domain/contract/values';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
@@ -10,8 +11,8 @@ import { BookingSteps } from './BookingSteps';
 import type { Purpose } from './useBooking';
 import { useLessonPickup } from './useLessonPickup';
 
-/** `lessonId` is the lesson that is being changed or repeated. */
-type Params = { instructorId: string; purpose?: Purpose; lessonId?: string };
+/** `lessonId` is the lesson that is being changed or repeated, and `day` the one to show first. */
+type Params = { instructorId: string; purpose?: Purpose; lessonId?: string; day?: string };
 
 export function BookLessonScreen({ route }: StaticScreenProps<Params>): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +26,14 @@ export function BookLessonScreen({ route }: StaticScreenProps<Params>): ReactNod
   const lesson = earlier.data?.kind === 'lesson' ? earlier.data : undefined;
 
   if (instructor.data && (lesson || !lessonId)) {
-    return <BookingSteps instructor={instructor.data} purpose={purpose} lesson={lesson} />;
+    return (
+      <BookingSteps
+        instructor={instructor.data}
+        purpose={purpose}
+        lesson={lesson}
+        firstDay={localDate.safeParse(route.params.day).data}
+      />
+    );
   }
   return (
     <Screen title={t(`booking.title.${purpose}`)}>

@@ -17,7 +17,7 @@ export function BookingSteps(subject: BookingSubject): ReactNode {
   const { dayAndTime, money } = useFormats();
   const navigation = useNavigation();
   const booking = useBooking(subject);
-  const { purpose, step, quote, pickup, sent, moves, failure } = booking;
+  const { purpose, step, quote, pickup, sent, moves, unchanged, failure } = booking;
   const needsAnswer = purpose === 'new' || purpose === 'again' || moves;
   const title = t(`booking.title.${purpose}`);
 
@@ -48,7 +48,12 @@ export function BookingSteps(subject: BookingSubject): ReactNode {
                   {dayAndTime(quote.start)} · {money(quote.priceCash)}
                 </Text>
               )}
-              <Button online label={t('common.continue')} disabled={!quote} onPress={goOn} />
+              <Button
+                online
+                label={t('common.continue')}
+                disabled={!quote || (purpose === 'move' && unchanged)}
+                onPress={goOn}
+              />
             </>
           }
         >
@@ -67,7 +72,7 @@ export function BookingSteps(subject: BookingSubject): ReactNode {
               <Button
                 online
                 label={t('booking.confirm')}
-                disabled={!quote || !pickup}
+                disabled={!quote || !pickup || (unchanged && !failure)}
                 busy={booking.sending}
                 onPress={booking.confirm}
               />
@@ -78,6 +83,7 @@ export function BookingSteps(subject: BookingSubject): ReactNode {
         </Screen>
       )}
       <LeaveGuard
+        onBack={!sent && step === 'details' && startsWithTime(purpose) ? changeTime : undefined}
         unsaved={
           !sent && Boolean(booking.noteTyped) && booking.note !== (subject.lesson?.note ?? '')
         }

@@ -6,10 +6,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
+import { Chip, ChipStrip } from '@/components/Chip';
 import { ChoiceSheet } from '@/components/ChoiceSheet';
 import { TextField } from '@/components/Form/TextField';
-import { Row } from '@/components/Layout';
 import { Sheet, type SheetProps } from '@/components/Sheet';
 import { useRegion } from '@/hooks/useAccount';
 import { useFormats } from '@/hooks/useFormats';
@@ -60,7 +59,7 @@ export function InstructorFilters({
 
   return (
     <>
-      <Row wrap gap={6}>
+      <ChipStrip>
         <Chip
           icon="swap-vertical"
           label={t(`booking.sort.${sort}`)}
@@ -74,7 +73,7 @@ export function InstructorFilters({
             : t('booking.filter.upTo', { price: formats.money(maxPrice) }),
         )}
         {chip('date', date && formats.date(date, SHORT_DAY))}
-      </Row>
+      </ChipStrip>
 
       <ChoiceSheet
         {...sheetFor('sort')}

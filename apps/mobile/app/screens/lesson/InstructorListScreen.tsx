@@ -40,7 +40,14 @@ export function InstructorListScreen(): ReactNode {
           </Column>
         }
         row={(instructor) => (
-          <Card onPress={() => navigate('Instructor', { instructorId: instructor.id })}>
+          <Card
+            onPress={() =>
+              navigate('Instructor', {
+                instructorId: instructor.id,
+                ...(filters.date && { day: filters.date }),
+              })
+            }
+          >
             <InstructorSummary instructor={instructor} />
           </Card>
         )}

@@ -20,7 +20,7 @@ import { useLessonPickup } from './useLessonPickup';
 
 export function InstructorScreen({
   route,
-}: StaticScreenProps<{ instructorId: string }>): ReactNode {
+}: StaticScreenProps<{ instructorId: string; day?: string }>): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const page = useGetInstructorQuery({

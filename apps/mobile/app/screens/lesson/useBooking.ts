@@ -6,6 +6,7 @@ import type { Lesson } from '@dlt/domain/contract/trips';
 import type { Place } from '@dlt/domain/contract/values';
 import { sameTimeNextWeek } from '@dlt/domain/rebooking';
 import { blurred } from '@dlt/domain/travel';
+import { shallowEqual } from 'react-redux';
 import type { Query } from '@/components/Loaded';
 import { serverNow } from '@/config/serverClock';
 import { useRegion } from '@/hooks/useAccount';
@@ -27,6 +28,7 @@ export interface BookingSubject {
   instructor: Instructor;
   purpose: Purpose;
   lesson?: Lesson;
+  firstDay?: LocalDate;
 }
 
 interface Choices {
@@ -53,6 +55,8 @@ export interface Booking extends BookingSubject, Choices {
   quote?: Quote;
   /** A booked lesson gets another time, which the instructor must accept. */
   moves: boolean;
+  /** A booked lesson is still just as it was, so there is nothing to send. */
+  unchanged: boolean;
   confirm: () => void;
   sending: boolean;
   sent: boolean;
@@ -79,7 +83,9 @@ export function useBooking(subject: BookingSubject): Booking {
         (lesson && sameTimeNextWeek(new Date(lesson.start), serverNow(), timeZone).toISOString());
       return {
         start,
-        day: dateAt(new Date(start ?? instructor.nextStart ?? serverNow()), timeZone),
+        day:
+          subject.firstDay ??
+          dateAt(new Date(start ?? instructor.nextStart ?? serverNow()), timeZone),
       };
     },
   );
@@ -128,6 +134,11 @@ export function useBooking(subject: BookingSubject): Booking {
     quote,
     failure,
     moves: changing !== undefined && !keepsItsTime,
+    unchanged:
+      keepsItsTime &&
+      shallowEqual(pickup, changing.pickup) &&
+      shallowEqual(dropOff, changing.dropOff) &&
+      note === (changing.note ?? ''),
     sending: attempt.isLoading,
     sent: attempt.isSuccess,
     choose(more) {

@@ -1,8 +1,8 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { ChipChoice } from '@/components/Chip';
+import { StyleSheet, View } from 'react-native';
+import { ChipChoice, ChipStrip } from '@/components/Chip';
 import { Screen } from '@/components/Screen';
 import { GUTTER } from '@/constants/theme';
 import { DecisionLog } from './DecisionLog';
@@ -25,25 +25,21 @@ export function OperatorScreen({
 
   return (
     <Screen wide bleed title={t('shell.more.operator')}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.sections}
-      >
-        <ChipChoice
-          label={t('shell.more.operator')}
-          options={SECTIONS.map((value) => ({ value, label: t(`operator.${value}.title`) }))}
-          value={current}
-          onChange={(section) => navigate('Operator', { section })}
-        />
-      </ScrollView>
+      <View style={styles.sections}>
+        <ChipStrip>
+          <ChipChoice
+            label={t('shell.more.operator')}
+            options={SECTIONS.map((value) => ({ value, label: t(`operator.${value}.title`) }))}
+            value={current}
+            onChange={(section) => navigate('Operator', { section })}
+          />
+        </ChipStrip>
+      </View>
       <List />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
   sections: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4 },
 });

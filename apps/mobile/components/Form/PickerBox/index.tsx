@@ -22,7 +22,8 @@ export function PickerBox({ shown, icon, onPress, ...labelled }: PickerBoxProps)
         style={{ flex: 1, padding: 12 }}
       >
         <Row>
-          <Text grow>{shown}</Text>
+          {/* A blank line keeps room for the resting label when text is large. */}
+          <Text grow>{shown ?? ' '}</Text>
           <Icon name={icon} size={20} />
         </Row>
       </Tappable>
