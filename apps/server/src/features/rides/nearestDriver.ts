@@ -22,7 +22,7 @@ interface Look {
 type Driver = Point & { id: string };
 
 /** In a busy town someone is this close, and thousands of others need not be sorted. */
-const CLOSE_BY_KM = 1;
+const CLOSE_BY_KM = 0.3;
 
 /** The nearest driver who may be offered this ride, locked so that a rival search takes the next. */
 export async function lockNearestDriver(db: Db, look: Look): Promise<Driver | undefined> {
