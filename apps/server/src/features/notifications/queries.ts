@@ -78,10 +78,19 @@ export async function insertNotification(
   return onlyRow(await db.insert(notifications).values(notification).returning());
 }
 
+/**
+ * Passes over a row that someone else holds, which at worst is sent once more. Waiting for it could
+ * deadlock with a deletion, which takes the same rows in another order.
+ */
 export async function updateRetry(
   db: Db,
   ids: string[],
   retry: { retries?: number; retryAt: Date | null },
 ): Promise<void> {
-  await db.update(notifications).set(retry).where(inArray(notifications.id, ids));
+  const free = db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(inArray(notifications.id, ids))
+    .for('no key update', { skipLocked: true });
+  await db.update(notifications).set(retry).where(inArray(notifications.id, free));
 }
