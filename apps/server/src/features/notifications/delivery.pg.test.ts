@@ -1,9 +1,22 @@
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
+import { log } from '../../../test/database';
 import { lessonAt } from '../../../test/jobs';
-import { test } from '../../../test/town';
+import { startCluster } from '../../../test/postgres';
+import { test as base } from '../../../test/town';
+import { openForServer } from '../../db/open';
 import { notifications } from '../../db/schema/notifications';
 import { updateRetry } from './queries';
+
+const test = base.extend({
+  overrides: async ({}, use) => {
+    const cluster = await startCluster();
+    const { db, close } = await openForServer('stand-in', cluster.url, log);
+    await use({ db });
+    await close();
+    await cluster.remove();
+  },
+});
 
 test('marking a batch as sent never waits for a deletion that holds one of them', async ({
   town,
