@@ -134,5 +134,5 @@ function TimeForm({ day }: { day: Day }): ReactNode {
 
 const styles = StyleSheet.create({
   aside: { paddingLeft: 2, paddingVertical: 3 },
-  swatch: { width: 18, height: 18 },
+  swatch: { width: 6, height: 18, marginHorizontal: 6 },
 });
