@@ -36,6 +36,7 @@ export const booking = {
   car: 'The car',
   recentRatings: 'Recent ratings',
   noRatings: 'Nobody has rated this instructor yet.',
+  otherInstructors: 'See other instructors',
   chooseTime: 'Choose a time',
 
   title: { new: 'New lesson', again: 'Book again', move: 'Reschedule', places: 'Pickup and note' },

@@ -38,6 +38,7 @@ export const booking: typeof en.booking = {
   car: 'El coche',
   recentRatings: 'Valoraciones recientes',
   noRatings: 'Nadie ha valorado aún a este instructor.',
+  otherInstructors: 'Ver otros instructores',
   chooseTime: 'Elegir hora',
 
   title: {
