@@ -48,7 +48,12 @@ function OpenSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
-  useEffect(() => modal.current?.present(), []);
+  useEffect(() => {
+    const sheet = modal.current;
+    sheet?.present();
+    // Left to itself, a sheet that is unmounted before it has begun to rise stays for good.
+    return () => sheet?.dismiss();
+  }, []);
   // A banner or the browser's Back can bring another screen to the front.
   const screen = use(NavigationContext);
   useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose]);
