@@ -30,6 +30,8 @@ export async function runWorkers(
 ): Promise<void> {
   const log = createLog();
   let wanted = true;
+  // Handed over one by one, connections pile up here when every phone comes back after a restart.
+  cluster.schedulingPolicy = cluster.SCHED_NONE;
   cluster.setupPrimary({ execArgv: [...LEAN_WORKER.nodeOptions, ...process.execArgv] });
   const start = (): Worker =>
     cluster
