@@ -16,6 +16,7 @@ test('an instructor renews, changing the price on the way, and the operator cann
   await tap(page, 'Renew now');
   await fillIn(page, { 'Insurance expiry date': '2028-01-12' });
   await addPhotoAndContinue(page);
+  await expect(button(page, 'Send for review')).toBeVisible();
   await instructor.api.changeTerms({ body: { hourlyPrice: 45 } });
   await page.goto(`${town.url}/app/apply`);
   await expect(button(page, /^Insurance/)).toContainText('Until 12 Jan 2028');

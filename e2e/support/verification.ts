@@ -1,4 +1,4 @@
-import { fillIn, tap } from './gestures';
+import { button, fillIn, tap } from './gestures';
 import { samplePhoto } from './town';
 
 export async function pickFile(page, buffer = samplePhoto) {
@@ -8,9 +8,10 @@ export async function pickFile(page, buffer = samplePhoto) {
 }
 
 export async function addPhotoAndContinue(page, pick = pickFile) {
-  const stored = page.waitForResponse('**/uploads/*');
+  const stored = page.waitForResponse('**/uploads');
   await pick(page);
   await stored;
+  await button(page, 'Choose another').waitFor();
   await tap(page, 'Continue');
 }
 
